@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+    setupFiles: ['./domain/test/seed.ts'],
+    projects: [
+      {
+        extends: true,
+        test: { name: 'domain', include: ['domain/test/**/*.test.ts'], isolate: false },
+      },
+      {
+        extends: true,
+        test: { name: 'server', include: ['server/test/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'tools', include: ['{seoul,dev,bench}/test/**/*.test.ts'] },
+      },
+    ],
+  },
+});
