@@ -1,0 +1,1 @@
+export const BROKERAGE_NOTICES = [] as const;

@@ -1,0 +1,35 @@
+const ZERO = '[0o공영]';
+const DIGIT = '[0-9o공영일이삼사오육륙칠팔구]';
+const GAP = '[\\s\\p{Pd}._/·*()ㅡᅳ]{0,3}';
+// Digits that continue a price or a date do not start a phone number.
+const START = '(?<!\\d|\\d\\d[./-]|\\d,)';
+
+const HANDLE = '[a-z][a-z0-9_.-]{2,}';
+const KOREAN_MESSENGER =
+  '(?:카톡|카카오톡|카카오 ?아이디|오픈채팅|텔레그램|인스타|위챗|라인 ?아이디)';
+const ENGLISH_MESSENGER = '\\b(?:kakao ?talk|kakao|katalk|telegram|instagram|wechat|whatsapp)';
+
+const CONTACT_PATTERNS = {
+  mobile: `${START}${ZERO}${GAP}[1일]${GAP}${ZERO}(?:${GAP}${DIGIT}){8}`,
+  international: `\\+ ?82(?:${GAP}\\d){8}`,
+  landline: `${START}0(?:2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)`,
+  nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?!\\d)`,
+  email: '[a-z0-9] ?(?:@|골뱅이) ?[a-z][a-z0-9-]',
+  link: 'https?://|www\\.|[a-z0-9]\\.(?:com|net|org|kr|me|io|ly|gl|app|link|shop)\\b',
+  handle: `@${HANDLE}`,
+  koreanMessenger: `${KOREAN_MESSENGER} ?(?:아이디|id)?[은는]?[ :=]{0,3}${HANDLE}`,
+  // In English an id has to be announced or look like one, or any next word would count.
+  announcedId: `(?:${ENGLISH_MESSENGER}(?: ?id\\b| ?[:=])|\\bline id\\b)[ :=]{0,3}(?:is )?${HANDLE}`,
+  evidentId: `${ENGLISH_MESSENGER} [a-z]+[0-9_]`,
+};
+
+const CONTACT = new RegExp(Object.values(CONTACT_PATTERNS).join('|'), 'u');
+
+/** Whether text holds a phone number, an e-mail address, a link or a messenger id. */
+export function holdsContact(text: string): boolean {
+  const plain = text
+    .normalize('NFKC')
+    .replace(/\p{Format}/gu, '')
+    .toLowerCase();
+  return CONTACT.test(plain);
+}

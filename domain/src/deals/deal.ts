@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { MARKET_ROLES } from '../accounts/roles';
+import { id } from '../api/endpoint';
+import { text } from '../common/text';
+import { instant } from '../common/time';
+import { pricedTerms, revealedContact } from '../offers/offer';
+import { requestTerms } from '../requests/request';
+
+export const side = z.enum(['owner', 'offerer']);
+export type Side = z.output<typeof side>;
+
+export function otherSide(one: Side): Side {
+  return one === 'owner' ? 'offerer' : 'owner';
+}
+
+const party = revealedContact.extend({ alias: z.string(), role: z.enum(MARKET_ROLES) });
+export type Party = z.output<typeof party>;
+
+/** The terms and both parties are copies, made at selection. */
+export const deal = z.object({
+  id,
+  requestId: id,
+  offerId: id,
+  chatId: id,
+  partyIds: z.array(id),
+  status: z.enum(['active', 'completed', 'cancelled']),
+  mySide: side,
+  owner: party,
+  offerer: party,
+  request: requestTerms,
+  offer: pricedTerms,
+  brokerage: z.boolean(),
+  cancellation: z.object({ by: side, reason: z.string() }).nullable(),
+  unreadCount: z.int(),
+  createdAt: instant,
+  endedAt: instant.nullable(),
+});
+export type Deal = z.output<typeof deal>;
+export type DealStatus = Deal['status'];
+
+export const MAX_REASON_LENGTH = 300;
+export const reasonInput = z.object({ reason: text(MAX_REASON_LENGTH).min(1) });
