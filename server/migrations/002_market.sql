@@ -1,0 +1,93 @@
+CREATE TABLE requests (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users,
+  owner_alias text NOT NULL,
+  status text NOT NULL CHECK (status IN ('open', 'selected', 'closed', 'expired')),
+  version integer NOT NULL,
+  terms jsonb NOT NULL,
+  auto_repost boolean NOT NULL,
+  repost_of uuid REFERENCES requests ON DELETE SET NULL,
+  offer_count integer NOT NULL CHECK (offer_count >= 0),
+  offers_seen_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+
+  -- The parts of the terms that are searched.
+  category text NOT NULL GENERATED ALWAYS AS (terms ->> 'category') STORED,
+  direct_visible boolean GENERATED ALWAYS AS ((terms -> 'directVisible')::boolean) STORED,
+  district text GENERATED ALWAYS AS (terms #>> '{aptFields,district}') STORED,
+  method text GENERATED ALWAYS AS (terms #>> '{aptFields,method}') STORED,
+  price_min bigint GENERATED ALWAYS AS ((terms #> '{aptFields,priceMin}')::bigint) STORED,
+  price_max bigint GENERATED ALWAYS AS ((terms #> '{aptFields,priceMax}')::bigint) STORED,
+  -- In kilometres, as toKilometres in the domain works them out.
+  spot point GENERATED ALWAYS AS (point(
+    (terms #> '{aptFields,lng}')::float8 * 88.16,
+    (terms #> '{aptFields,lat}')::float8 * 111.195
+  )) STORED,
+  model text GENERATED ALWAYS AS (terms #>> '{phoneFields,model}') STORED,
+  capacity_gb integer GENERATED ALWAYS AS ((terms #> '{phoneFields,capacityGb}')::integer) STORED,
+  subscription text GENERATED ALWAYS AS (terms #>> '{phoneFields,subscription}') STORED,
+
+  CONSTRAINT prices_in_order CHECK (price_min > 0 AND price_min <= price_max)
+);
+CREATE INDEX requests_by_owner ON requests (owner_id, created_at, id);
+CREATE INDEX requests_by_original ON requests (repost_of) WHERE repost_of IS NOT NULL;
+CREATE INDEX requests_open_by_age ON requests (created_at, id) WHERE status = 'open';
+CREATE INDEX requests_open_by_expiry ON requests (expires_at) WHERE status = 'open';
+CREATE INDEX requests_open_by_spot ON requests USING gist (spot) WHERE status = 'open';
+
+CREATE TABLE offers (
+  id uuid PRIMARY KEY,
+  request_id uuid NOT NULL REFERENCES requests,
+  offerer_id uuid NOT NULL REFERENCES users,
+  offerer_role text NOT NULL,
+  alias text NOT NULL,
+  status text NOT NULL CHECK (status IN ('sent', 'withdrawn', 'selected', 'declined')),
+  terms jsonb NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  amount_krw bigint NOT NULL GENERATED ALWAYS AS (
+    coalesce(terms -> 'totalCostKrw', terms -> 'priceKrw')::bigint
+  ) STORED
+);
+CREATE INDEX offers_by_request ON offers (request_id, created_at);
+CREATE INDEX offers_by_offerer ON offers (offerer_id, created_at, id);
+CREATE UNIQUE INDEX one_active_offer_a_sender ON offers (request_id, offerer_id)
+  WHERE status <> 'withdrawn';
+CREATE UNIQUE INDEX one_selected_offer_a_request ON offers (request_id) WHERE status = 'selected';
+
+CREATE TABLE deals (
+  id uuid PRIMARY KEY,
+  request_id uuid NOT NULL UNIQUE REFERENCES requests,
+  offer_id uuid NOT NULL UNIQUE REFERENCES offers,
+  chat_id uuid NOT NULL UNIQUE,
+  owner_id uuid NOT NULL REFERENCES users,
+  offerer_id uuid NOT NULL REFERENCES users,
+  status text NOT NULL CHECK (status IN ('active', 'completed', 'cancelled')),
+  -- Copies made at selection, which later changes to a profile do not touch.
+  owner jsonb NOT NULL,
+  offerer jsonb NOT NULL,
+  request_terms jsonb NOT NULL,
+  offer_terms jsonb NOT NULL,
+  brokerage boolean NOT NULL DEFAULT false,
+  cancellation jsonb,
+  -- Raised under this row's lock, so that messages commit in the order of their numbers.
+  last_seq integer NOT NULL DEFAULT 0,
+  owner_read_seq integer NOT NULL DEFAULT 0,
+  offerer_read_seq integer NOT NULL DEFAULT 0,
+  created_at timestamptz(3) NOT NULL,
+  ended_at timestamptz(3),
+  CHECK (owner_id <> offerer_id)
+);
+CREATE INDEX deals_by_owner ON deals (owner_id, created_at, id);
+CREATE INDEX deals_by_offerer ON deals (offerer_id, created_at, id);
+
+CREATE TABLE messages (
+  chat_id uuid NOT NULL REFERENCES deals (chat_id),
+  seq integer NOT NULL,
+  sender_id uuid NOT NULL REFERENCES users,
+  client_id text,
+  body text NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (chat_id, seq),
+  UNIQUE (chat_id, sender_id, client_id)
+);

@@ -1,0 +1,6 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+
+/** Adds the condition to a WHERE clause if its filter was given. */
+export function andIf(filter: unknown, condition: Sql): Sql {
+  return filter === undefined || filter === false ? empty : sql`AND ${condition}`;
+}

@@ -1,0 +1,52 @@
+import { id } from '@naranhi/domain/api/endpoint';
+import type { Page, PageQuery } from '@naranhi/domain/api/page';
+import { Refusal } from '@naranhi/domain/api/refusal';
+import { type Instant, instant } from '@naranhi/domain/common/time';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+
+/** A row's place in a list that runs newest first. */
+export interface Position {
+  createdAt: Instant;
+  id: string;
+}
+
+/** Up to `limit` rows, from those that follow `after`. */
+export interface Slice {
+  after?: Position;
+  limit: number;
+}
+
+const cursorParts = z.tuple([instant, id]);
+
+function positionOf(cursor: string): Position {
+  const { data } = cursorParts.safeParse(cursor.split('_'));
+  if (!data) throw Refusal.ofField('cursor', 'invalid_value');
+  return { createdAt: data[0], id: data[1] };
+}
+
+export async function readPage<Row extends Position, Item>(
+  { cursor, limit }: PageQuery,
+  readSlice: (slice: Slice) => Promise<Row[]>,
+  view: (row: Row) => Item,
+): Promise<Page<Item>> {
+  // One row more than the page shows whether another page follows.
+  const rows = await readSlice({
+    after: cursor ? positionOf(cursor) : undefined,
+    limit: limit + 1,
+  });
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => view(row)),
+    nextCursor: last ? `${last.createdAt}_${last.id}` : null,
+  };
+}
+
+/** Ends a statement's WHERE clause with the slice's condition, order and limit. */
+export function newestFirst(tableName: string, { after, limit }: Slice): Sql {
+  const table = raw(tableName);
+  const follows = after
+    ? sql`AND (${table}.created_at, ${table}.id) < (${after.createdAt}, ${after.id})`
+    : empty;
+  return sql`${follows} ORDER BY ${table}.created_at DESC, ${table}.id DESC LIMIT ${limit}`;
+}

@@ -1,0 +1,25 @@
+import { SECOND } from '@naranhi/domain/common/time';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const types = new pg.TypeOverrides();
+// Won amounts and counts are bigint, and all far below the largest exact number.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+// As a Date, a calendar day would shift with the machine's time zone.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export function createPool(connectionString: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10 * SECOND,
+    statement_timeout: 10 * SECOND,
+  });
+  // An error event with no listener ends the process. The pool replaces a lost connection itself,
+  // and a statement that was running on it is rejected.
+  const logLoss = (error: Error): void => log.warn({ reason: error.message }, 'connection lost');
+  pool.on('error', logLoss);
+  pool.on('connect', (client) => client.on('error', logLoss));
+  return pool;
+}

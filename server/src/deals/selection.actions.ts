@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { enforce, found } from '@naranhi/domain/api/refusal';
+import type { Deal } from '@naranhi/domain/deals/deal';
+import { subjectOf } from '@naranhi/domain/notifications/notification';
+import { refusalUnlessLive } from '@naranhi/domain/offers/lifeCycle';
+import type { RevealedContact } from '@naranhi/domain/offers/offer';
+
+import type { User } from '../accounts/users.repository';
+import type { Core } from '../dependencies';
+import { type LockedOffer, lockOffer } from '../offers/withdrawal.actions';
+import { endRequest } from '../requests/ending.actions';
+import { ownedBy } from '../requests/reading.actions';
+import { transact, type Work } from '../work';
+import type { DealRecord } from './deals.repository';
+import { dealView } from './deals.views';
+
+export function selectOffer(core: Core, owner: User, offerId: string): Promise<Deal> {
+  return transact(core, async (work) => {
+    const { offer, request } = await lockOffer(work, offerId);
+    ownedBy(owner, request);
+    if (offer.status === 'selected') {
+      const [existing] = await work.deals.findByOffers([offerId]);
+      return dealView(existing, owner);
+    }
+    enforce(refusalUnlessLive(offer, request, work.now));
+
+    await work.offers.setStatus(offerId, 'selected');
+    await endRequest(work, request, 'selected');
+    return dealView(await openDeal(work, owner, { offer, request }), owner);
+  });
+}
+
+async function openDeal(
+  work: Work,
+  owner: User,
+  { offer, request }: LockedOffer,
+): Promise<DealRecord> {
+  const offerer = found(await work.users.find(offer.offererId));
+  const deal: DealRecord = {
+    id: randomUUID(),
+    requestId: request.id,
+    offerId: offer.id,
+    chatId: randomUUID(),
+    ownerId: owner.id,
+    offererId: offerer.id,
+    status: 'active',
+    owner: { ...contactOf(owner), alias: request.ownerAlias, role: 'consumer' },
+    offerer: { ...contactOf(offerer), alias: offer.alias, role: offer.offererRole },
+    requestTerms: request.terms,
+    offerTerms: offer.terms,
+    brokerage: false,
+    cancellation: null,
+    lastSeq: 0,
+    ownerReadSeq: 0,
+    offererReadSeq: 0,
+    createdAt: work.now,
+    endedAt: null,
+  };
+  await work.deals.add(deal);
+
+  for (const userId of [owner.id, offerer.id]) {
+    work.announce({ userId }, 'deal:created', { dealId: deal.id, requestId: request.id });
+  }
+  work.notify(offerer.id, {
+    kind: 'offer_selected',
+    link: { to: 'deal', id: deal.id },
+    subject: subjectOf(request.terms),
+  });
+  return deal;
+}
+
+function contactOf({ displayName, phone }: User): RevealedContact {
+  return { displayName, phone };
+}

@@ -1,0 +1,11 @@
+import { type Logger, pino } from 'pino';
+
+export function createLog(level: string): Logger {
+  return pino({ level, serializers: { err: withoutMessage } });
+}
+
+// Messages from PostgreSQL and mail servers can quote a contact, so only the kind and place are kept.
+function withoutMessage(error: Error & { code?: string; constraint?: string }): object {
+  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line));
+  return { type: error.name, code: error.code, constraint: error.constraint, frames };
+}

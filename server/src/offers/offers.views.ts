@@ -1,0 +1,56 @@
+import type { Instant } from '@naranhi/domain/common/time';
+import { offerStatusAt } from '@naranhi/domain/offers/lifeCycle';
+import {
+  dealBand,
+  type Offer,
+  type OfferDetail,
+  type ReceivedOffer,
+} from '@naranhi/domain/offers/offer';
+
+import type { User } from '../accounts/users.repository';
+import type { DealRecord } from '../deals/deals.repository';
+import type { RequestRecord } from '../requests/requests.repository';
+import { summaryView } from '../requests/requests.views';
+import type { RatedOffer } from './offers.repository';
+
+function maskedView(offer: RatedOffer, request: RequestRecord, now: Instant): Offer {
+  return {
+    id: offer.id,
+    requestId: offer.requestId,
+    status: offerStatusAt(offer, request, now),
+    offererRole: offer.offererRole,
+    alias: offer.alias,
+    isVerified: offer.isVerified,
+    dealBand: dealBand(offer.completedDeals),
+    createdAt: offer.createdAt,
+    ...offer.terms,
+  };
+}
+
+export function receivedView(
+  offer: RatedOffer,
+  request: RequestRecord,
+  now: Instant,
+): ReceivedOffer {
+  const masked = maskedView(offer, request, now);
+  const isUnseen = request.offersSeenAt === null || offer.createdAt > request.offersSeenAt;
+  return { isNew: isUnseen && masked.status === 'sent', ...masked };
+}
+
+export function detailView(
+  { offer, request, deal }: { offer: RatedOffer; request: RequestRecord; deal?: DealRecord },
+  viewer: User,
+  now: Instant,
+): OfferDetail {
+  return {
+    isMine: offer.offererId === viewer.id,
+    request: summaryView(request, now),
+    deal: deal
+      ? {
+          id: deal.id,
+          offerer: { displayName: deal.offerer.displayName, phone: deal.offerer.phone },
+        }
+      : null,
+    ...maskedView(offer, request, now),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Page } from '@naranhi/domain/api/page';
+import { found, Refusal } from '@naranhi/domain/api/refusal';
+import type { Instant } from '@naranhi/domain/common/time';
+import type { MyOffersQuery } from '@naranhi/domain/offers/api';
+import type { OfferDetail, ReceivedOffer } from '@naranhi/domain/offers/offer';
+
+import type { User } from '../accounts/users.repository';
+import { readPage } from '../database/paging';
+import type { Core } from '../dependencies';
+import { ownedBy } from '../requests/reading.actions';
+import { transact } from '../work';
+import { detailView, receivedView } from './offers.views';
+
+/** Offers are sealed: to anyone but its sender and its receiver, an offer does not exist. */
+export async function readOffer(
+  { database, clock }: Core,
+  viewer: User,
+  id: string,
+): Promise<OfferDetail> {
+  const offer = found(await database.offers.find(id));
+  const request = found(await database.requests.find(offer.requestId));
+  if (![offer.offererId, request.ownerId].includes(viewer.id)) throw new Refusal('not_found');
+
+  const [deal] = offer.status === 'selected' ? await database.deals.findByOffers([id]) : [];
+  return detailView({ offer, request, deal }, viewer, clock.now());
+}
+
+export async function listReceivedOffers(
+  { database, clock }: Core,
+  owner: User,
+  requestId: string,
+): Promise<Page<ReceivedOffer>> {
+  const request = ownedBy(owner, await database.requests.find(requestId));
+  const offers = await database.offers.listOn(requestId);
+  const now = clock.now();
+  return { items: offers.map((offer) => receivedView(offer, request, now)), nextCursor: null };
+}
+
+export async function listMyOffers(
+  { database, clock }: Core,
+  sender: User,
+  query: MyOffersQuery,
+): Promise<Page<OfferDetail>> {
+  const { items: offers, nextCursor } = await readPage(
+    query,
+    (slice) => database.offers.listSentBy({ offererId: sender.id, status: query.status }, slice),
+    (offer) => offer,
+  );
+  const [requests, deals] = await Promise.all([
+    database.requests.findAll(offers.map((offer) => offer.requestId)),
+    database.deals.findByOffers(offers.map((offer) => offer.id)),
+  ]);
+
+  const now = clock.now();
+  const items = offers.map((offer) => {
+    const request = found(requests.find(({ id }) => id === offer.requestId));
+    const deal = deals.find(({ offerId }) => offerId === offer.id);
+    return detailView({ offer, request, deal }, sender, now);
+  });
+  return { items, nextCursor };
+}
+
+export function markOffersSeen(
+  core: Core,
+  owner: User,
+  requestId: string,
+  upTo: Instant,
+): Promise<void> {
+  return transact(core, async ({ requests, now }) => {
+    const request = ownedBy(owner, await requests.lock(requestId));
+    const offersSeenAt = upTo < now ? upTo : now;
+    if (request.offersSeenAt === null || request.offersSeenAt < offersSeenAt) {
+      await requests.save({ ...request, offersSeenAt });
+    }
+  });
+}

@@ -1,0 +1,23 @@
+import { readDatabaseUrl } from './config';
+import { createPool } from './database/pool';
+import { postgresDatabase } from './database/postgres';
+import { systemClock } from './dependencies';
+import { socketEvents } from './events/events';
+import { createSocketServer, shareEvents } from './events/socketServer';
+import { createLog } from './log';
+import { runCommand } from './operator/commands';
+
+const databaseUrl = readDatabaseUrl();
+const log = createLog('error');
+const pool = createPool(databaseUrl, log);
+// No socket connects here. This one only passes events on to the running servers.
+const io = createSocketServer();
+const stopSharingEvents = shareEvents(io, databaseUrl, log);
+
+const core = { database: postgresDatabase(pool), clock: systemClock, events: socketEvents(io) };
+const { succeeded, output } = await runCommand(core, process.argv.slice(2));
+(succeeded ? console.log : console.error)(output);
+process.exitCode = succeeded ? 0 : 1;
+
+await pool.end();
+await stopSharingEvents();

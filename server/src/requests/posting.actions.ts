@@ -1,0 +1,119 @@
+import { randomInt } from 'node:crypto';
+
+import { enforce, Refusal } from '@naranhi/domain/api/refusal';
+import { after } from '@naranhi/domain/common/time';
+import {
+  type Allowance,
+  allowances,
+  refusalToAutoRepost,
+  refusalToTakeSlot,
+  tierAt,
+} from '@naranhi/domain/membership/tiers';
+import { subjectOf } from '@naranhi/domain/notifications/notification';
+import { drawAlias, ownerWord, readAlias } from '@naranhi/domain/offers/alias';
+import {
+  refusalOfPastDate,
+  refusalToEdit,
+  REQUEST_LIFETIME,
+  statusAt,
+} from '@naranhi/domain/requests/lifeCycle';
+import { isApartment, type OwnRequest, type RequestInput } from '@naranhi/domain/requests/request';
+
+import { lockActor } from '../accounts/actor';
+import type { User } from '../accounts/users.repository';
+import { type Attempt, createOnce } from '../attempts/attempts.actions';
+import type { Core } from '../dependencies';
+import { transact, type Work } from '../work';
+import { ownedBy, readOwnRequest } from './reading.actions';
+import type { RequestRecord } from './requests.repository';
+
+export function postRequest(
+  core: Core,
+  caller: User,
+  input: RequestInput,
+  attempt?: Attempt,
+): Promise<OwnRequest> {
+  return transact(core, async (work) => {
+    const owner = await lockActor(work, caller);
+    const id = await createOnce(work, attempt, (id) => openRequest(work, owner, id, input));
+    return readOwnRequest(work, id);
+  });
+}
+
+/** The owner must be locked, so that two posts cannot both take the last slot. */
+export async function openRequest(
+  work: Work,
+  owner: User,
+  id: string,
+  { autoRepost, repostOf, ...terms }: RequestInput,
+): Promise<void> {
+  const allowance = await allowanceOf(work, owner);
+  enforce(refusalOfPastDate(terms, work.now));
+  enforce(refusalToTakeSlot(allowance, await work.requests.countOpen(owner.id, work.now)));
+  if (autoRepost) enforce(refusalToAutoRepost(allowance));
+
+  const request: RequestRecord = {
+    id,
+    ownerId: owner.id,
+    ownerAlias: drawAlias(ownerWord(terms), [], randomInt),
+    status: 'open',
+    version: 1,
+    terms,
+    autoRepost,
+    repostOf: repostOf ?? null,
+    offerCount: 0,
+    offersSeenAt: null,
+    createdAt: work.now,
+    expiresAt: after(work.now, REQUEST_LIFETIME),
+  };
+  if (repostOf) await followOn(work, ownedBy(owner, await work.requests.find(repostOf)), request);
+  await work.requests.add(request);
+}
+
+/** Checks that the copy can follow the original, and invites those who were passed over. */
+async function followOn(work: Work, original: RequestRecord, copy: RequestRecord): Promise<void> {
+  if (statusAt(original, work.now) === 'open') throw new Refusal('request_still_open');
+  if (original.terms.category !== copy.terms.category) {
+    throw Refusal.ofField('category', 'category_fixed');
+  }
+
+  const takesDirectOffers = isApartment(copy.terms) && copy.terms.directVisible;
+  for (const { offererId, offererRole, status } of await work.offers.listOn(original.id)) {
+    const wasPassedOver = status === 'declined' || status === 'sent';
+    if (!wasPassedOver || (offererRole === 'consumer' && !takesDirectOffers)) continue;
+    work.notify(offererId, {
+      kind: 'request_reposted',
+      link: { to: 'listing', id: copy.id },
+      subject: subjectOf(copy.terms),
+    });
+  }
+}
+
+export function editRequest(
+  core: Core,
+  owner: User,
+  id: string,
+  { autoRepost, repostOf: _fixedAtPosting, ...terms }: RequestInput,
+): Promise<OwnRequest> {
+  return transact(core, async (work) => {
+    const request = ownedBy(owner, await work.requests.lock(id));
+    enforce(refusalToEdit(request, work.now));
+    enforce(refusalOfPastDate(terms, work.now));
+    if (terms.category !== request.terms.category) {
+      throw Refusal.ofField('category', 'category_fixed');
+    }
+    if (autoRepost && !request.autoRepost) {
+      enforce(refusalToAutoRepost(await allowanceOf(work, owner)));
+    }
+
+    // A buyer who now wants to rent keeps the number, and becomes a tenant.
+    const ownerAlias = `${ownerWord(terms)} #${readAlias(request.ownerAlias).number}`;
+    const version = request.version + 1;
+    await work.requests.save({ ...request, terms, autoRepost, ownerAlias, version });
+    return readOwnRequest(work, id);
+  });
+}
+
+async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
+  return allowances(await settings.read())[tierAt(owner.plusUntil, now)];
+}
