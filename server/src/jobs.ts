@@ -5,15 +5,21 @@ import { SECOND } from '@naranhi/domain/common/time';
 import { forgetOldAttempts } from './attempts/attempts.actions';
 import { forgetOldCodes } from './auth/codes.actions';
 import { forgetEndedSessions } from './auth/sessions.actions';
+import { sendCaseReminders } from './brokerage/reminders.actions';
 import type { Dependencies } from './dependencies';
+import { remindOfPlusEnding } from './membership/reminders.actions';
 import { forgetOldCalls } from './rateLimits/rateLimits.actions';
-import { expireRequests } from './requests/ending.actions';
+import { expireRequests } from './requests/expiry.actions';
+import { removeUnusedUploads } from './uploads/uploads.actions';
 
 /** Timed work. Each is safe to run at any moment, and in several processes at once. */
 export type Job = (deps: Dependencies) => Promise<void>;
 
 export const JOBS: Job[] = [
   expireRequests,
+  sendCaseReminders,
+  remindOfPlusEnding,
+  removeUnusedUploads,
   forgetOldCodes,
   forgetEndedSessions,
   forgetOldCalls,

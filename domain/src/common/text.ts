@@ -20,3 +20,6 @@ export function text(maxLength: number): z.ZodString {
 export function maskedText(maxLength: number): z.ZodString {
   return text(maxLength).refine((value) => !holdsContact(value), refusedAs('contact_in_text'));
 }
+
+export const MAX_REASON_LENGTH = 300;
+export const reasonInput = z.object({ reason: text(MAX_REASON_LENGTH).min(1) });

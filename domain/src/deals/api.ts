@@ -1,6 +1,7 @@
 import type { Endpoints } from '../api/endpoint';
 import { pageOf, pageQuery } from '../api/page';
-import { deal, reasonInput } from './deal';
+import { reasonInput } from '../common/text';
+import { deal } from './deal';
 
 export const dealsApi = {
   select: {

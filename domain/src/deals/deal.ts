@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { MARKET_ROLES } from '../accounts/roles';
 import { id } from '../api/endpoint';
-import { text } from '../common/text';
 import { instant } from '../common/time';
 import { pricedTerms, revealedContact } from '../offers/offer';
 import { requestTerms } from '../requests/request';
@@ -38,6 +37,3 @@ export const deal = z.object({
 });
 export type Deal = z.output<typeof deal>;
 export type DealStatus = Deal['status'];
-
-export const MAX_REASON_LENGTH = 300;
-export const reasonInput = z.object({ reason: text(MAX_REASON_LENGTH).min(1) });

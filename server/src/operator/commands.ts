@@ -2,9 +2,11 @@ import { Refusal } from '@naranhi/domain/api/refusal';
 
 import { accountCommands } from '../accounts/accounts.commands';
 import type { Core } from '../dependencies';
+import { membershipCommands } from '../membership/membership.commands';
+import { settingsCommands } from '../settings/settings.commands';
 import { type Command, CommandError } from './command';
 
-const COMMANDS: Command[] = [...accountCommands];
+const COMMANDS: Command[] = [...accountCommands, ...membershipCommands, ...settingsCommands];
 
 export async function runCommand(
   core: Core,

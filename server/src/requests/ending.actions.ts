@@ -9,8 +9,6 @@ import { transact, type Work } from '../work';
 import { ownedBy, readOwnRequest } from './reading.actions';
 import type { RequestRecord } from './requests.repository';
 
-const EXPIRY_BATCH = 100;
-
 /** Ends a locked, open request. Its live offers are declined, and their senders told. */
 export async function endRequest(
   work: Work,
@@ -43,23 +41,4 @@ export async function closeRequestsOf(work: Work, ownerId: string): Promise<void
   for (const request of await work.requests.lockOpenOf(ownerId)) {
     await endRequest(work, request, 'closed');
   }
-}
-
-export async function expireRequests(core: Core): Promise<void> {
-  let expired: number;
-  do expired = await transact(core, expireBatch);
-  while (expired === EXPIRY_BATCH);
-}
-
-async function expireBatch(work: Work): Promise<number> {
-  const overdue = await work.requests.lockOverdue(work.now, EXPIRY_BATCH);
-  for (const request of overdue) {
-    await endRequest(work, request, 'expired');
-    work.notify(request.ownerId, {
-      kind: 'request_expired',
-      link: { to: 'request', id: request.id },
-      subject: subjectOf(request.terms),
-    });
-  }
-  return overdue.length;
 }

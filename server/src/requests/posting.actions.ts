@@ -23,6 +23,7 @@ import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import type { Core } from '../dependencies';
+import { announceMatches } from '../matches/announcing.actions';
 import { transact, type Work } from '../work';
 import { ownedBy, readOwnRequest } from './reading.actions';
 import type { RequestRecord } from './requests.repository';
@@ -68,6 +69,7 @@ export async function openRequest(
   };
   if (repostOf) await followOn(work, ownedBy(owner, await work.requests.find(repostOf)), request);
   await work.requests.add(request);
+  await announceMatches(work, request);
 }
 
 /** Checks that the copy can follow the original, and invites those who were passed over. */

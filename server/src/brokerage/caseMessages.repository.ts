@@ -1,0 +1,8 @@
+// SEAM
+import type { Connection } from '../database/connection';
+
+export type CaseMessagesRepository = object;
+
+export function caseMessagesRepository(_db: Connection): CaseMessagesRepository {
+  return {};
+}

@@ -1,0 +1,8 @@
+// SEAM
+import type { Connection } from '../database/connection';
+
+export type BlocksRepository = object;
+
+export function blocksRepository(_db: Connection): BlocksRepository {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SEAM
+import type { Command } from '../operator/command';
+
+export const membershipCommands: Command[] = [];

@@ -1,0 +1,4 @@
+// SEAM
+import type { Route } from '../http/route';
+
+export const membershipRoutes: Route[] = [];
