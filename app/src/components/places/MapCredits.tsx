@@ -1,0 +1,4 @@
+// SEAM
+export function MapCredits(): null {
+  return null;
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWords } from '../../i18n/words';
+import { colors } from '../../theme/colors';
+import { GUTTER } from '../../theme/shape';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  /** What stands on the right. */
+  children?: ReactNode;
+}
+
+/** Tops a tab. */
+export function RootHeader({ title, children }: Props): ReactElement {
+  return (
+    <Row style={styles.root}>
+      <Text grow role="heading" step="pageTitle">
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** Tops any other screen, and leads back from it. */
+export function PushedHeader({ title, children }: Props): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.pushed}>
+      <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+      <Text grow role="heading" step="section" numberOfLines={1}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+export function SectionHead(props: Props & { onSeeAll?(): void }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Row>
+      <Text grow role="heading" step="section">
+        {props.title}
+      </Text>
+      {props.children}
+      {props.onSeeAll && (
+        <Touchable aria-label={`${t('common.seeAll')}: ${props.title}`} onPress={props.onSeeAll}>
+          <Row gap={0}>
+            <Text step="small" color="accentText">
+              {t('common.seeAll')}
+            </Text>
+            <Icon name="chevron-right" size={16} color="accentText" />
+          </Row>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { minHeight: 64, paddingHorizontal: GUTTER },
+  pushed: {
+    minHeight: 56,
+    paddingHorizontal: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.field,
+  },
+});

@@ -1,0 +1,5 @@
+// SEAM
+export type MapViewProps = object;
+export function MapView(): null {
+  return null;
+}

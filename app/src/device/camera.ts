@@ -1,0 +1,3 @@
+// SEAM
+export type Camera = object;
+export const camera: Camera = {};

@@ -1,0 +1,3 @@
+// SEAM
+export type CrashReports = object;
+export const crashReports: CrashReports = {};

@@ -1,0 +1,3 @@
+// SEAM
+export type Location = object;
+export const location: Location = {};

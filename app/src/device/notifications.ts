@@ -1,0 +1,3 @@
+// SEAM
+export type Notifications = object;
+export const notifications: Notifications = {};

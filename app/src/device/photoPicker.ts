@@ -1,0 +1,3 @@
+// SEAM
+export type PhotoPicker = object;
+export const photoPicker: PhotoPicker = {};

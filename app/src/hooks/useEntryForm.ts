@@ -1,0 +1,118 @@
+import { type FieldReasons, Refusal } from '@naranhi/domain/api/refusal';
+import { checkInput, parseInput } from '@naranhi/domain/api/validation';
+import { useEffect, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  set,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { View } from 'react-native';
+import type { z } from 'zod';
+
+import { isRefusal } from '../api/failures';
+import { useWords } from '../i18n/words';
+import { useDraft } from './useDraft';
+
+interface EntryFormOptions<Values extends FieldValues, Schema extends z.ZodType> {
+  /** What the fields start with. Amounts and numbers are held as the text that was typed. */
+  initial: Values;
+  /** Where to keep what is typed until it has been sent. */
+  draftKey?: string;
+  /** The endpoint's own schema. */
+  schema: Schema;
+  toInput?(values: Values): unknown;
+  /** Rules that need more than the input, such as today's date. */
+  check?(values: Values): Refusal | null;
+  /** The field that shows an input's error, where the two are not named alike. */
+  fieldOf?: Record<string, FieldPath<Values>>;
+  send(input: z.output<Schema>, idempotencyKey: string): Promise<unknown>;
+}
+
+export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit(): Promise<void>;
+  /** Why the last submit failed, unless the fields say it all. */
+  failure: unknown;
+  /** The fields that the last submit found wrong. */
+  refusedFields: string[];
+  /** The fields on screen, by name. */
+  anchors: Map<string, View>;
+  keepsDraft: boolean;
+}
+
+/** A form that validates by the server's own rules, keeps its draft, and is safe to send twice. */
+export function useEntryForm<Values extends FieldValues, Schema extends z.ZodType>(
+  options: EntryFormOptions<Values, Schema>,
+): EntryForm<Values> {
+  const { schema, toInput = (values) => values, fieldOf = {} } = options;
+  const { explain } = useWords();
+  const draft = useDraft(options.draftKey);
+  const [anchors] = useState(() => new Map<string, View>());
+  const [outcome, setOutcome] = useState<{ failure?: unknown; fields: string[] }>({ fields: [] });
+
+  const fieldFor = (path: string): FieldPath<Values> =>
+    fieldOf[path] ?? (path as FieldPath<Values>);
+  const reasonsAgainst = (values: Values): FieldReasons => ({
+    ...options.check?.(values)?.fields,
+    ...checkInput(schema, toInput(values)),
+  });
+
+  const form = useForm<Values>({
+    defaultValues: { ...options.initial, ...draft.savedValues } as DefaultValues<Values>,
+    shouldFocusError: false,
+    resolver(values) {
+      const reasons = Object.entries(reasonsAgainst(values));
+      if (reasons.length === 0) return { values, errors: {} };
+      const errors: FieldErrors<Values> = {};
+      for (const [path, reason] of reasons) {
+        set(errors, fieldFor(path), { type: reason.code, message: explain(reason) });
+      }
+      return { values: {}, errors };
+    },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ values }) => draft.save(values) }),
+    [form, draft],
+  );
+
+  function showReasons(reasons: FieldReasons): void {
+    const entries = Object.entries(reasons).map(([path, reason]) => ({
+      name: fieldFor(path),
+      reason,
+    }));
+    for (const { name, reason } of entries) {
+      form.setError(name, { type: reason.code, message: explain(reason) });
+    }
+    const withNoField = entries.find(({ name }) => !anchors.has(name));
+    setOutcome({ failure: withNoField?.reason, fields: entries.map(({ name }) => name) });
+  }
+
+  async function send(values: Values): Promise<void> {
+    setOutcome({ fields: [] });
+    draft.save(values);
+    try {
+      await options.send(parseInput(schema, toInput(values)), draft.idempotencyKey);
+      draft.discard();
+      draft.renewKey();
+    } catch (failure) {
+      // The user has now been told that the earlier try arrived, and may send this as well.
+      if (isRefusal(failure, 'already_sent')) draft.renewKey();
+      if (failure instanceof Refusal && failure.fields) showReasons(failure.fields);
+      else setOutcome({ failure, fields: [] });
+    }
+  }
+
+  return {
+    ...form,
+    submit: () => form.handleSubmit(send, () => showReasons(reasonsAgainst(form.getValues())))(),
+    failure: outcome.failure,
+    refusedFields: outcome.fields,
+    anchors,
+    keepsDraft: options.draftKey !== undefined,
+  };
+}

@@ -1,0 +1,3 @@
+import { strings } from '../strings';
+
+export const inbox = strings({ en: {}, ko: {} });

@@ -1,0 +1,3 @@
+import { strings } from '../strings';
+
+export const offers = strings({ en: {}, ko: {} });

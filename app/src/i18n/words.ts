@@ -1,0 +1,52 @@
+import { type Reason, REFUSALS } from '@naranhi/domain/api/refusal';
+import type { Language } from '@naranhi/domain/common/language';
+import { formatWon } from '@naranhi/domain/common/money';
+import { readAlias } from '@naranhi/domain/offers/alias';
+import { type District, DISTRICT_NAMES } from '@naranhi/domain/places/districts';
+import i18next, { type TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { Unreachable } from '../api/failures';
+import { type DateWords, dateWords } from './dates';
+
+/** Everything that is said differently in English and Korean. */
+export interface Words extends DateWords {
+  language: Language;
+  t: TFunction;
+  won(amount: number): string;
+  alias(alias: string): string;
+  district(district: District): string;
+  /** A sentence for a refusal, a field's reason or anything that a call threw. */
+  explain(failure: unknown): string;
+}
+
+const made: Partial<Record<Language, Words>> = {};
+
+export function useWords(): Words {
+  const language = useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
+  return (made[language] ??= wordsIn(language));
+}
+
+function wordsIn(language: Language): Words {
+  const t = i18next.getFixedT(language);
+  return {
+    language,
+    t,
+    ...dateWords(t, language),
+    won: (amount) => formatWon(amount, language),
+    alias(alias) {
+      const { word, number } = readAlias(alias);
+      return `${t(`market.aliases.${word}`)} #${number}`;
+    },
+    district: (district) => (language === 'ko' ? district : DISTRICT_NAMES[district]),
+    explain(failure) {
+      if (failure instanceof Unreachable) return t(`common.unreachable.${failure.why}`);
+      if (isReason(failure)) return t(`refusals.${failure.code}`, { replace: failure.values });
+      return t('common.unexpected');
+    },
+  };
+}
+
+function isReason(failure: unknown): failure is Reason {
+  return failure instanceof Object && 'code' in failure && String(failure.code) in REFUSALS;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function SignUpScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function BrokerageQueue(): null {
+  return null;
+}

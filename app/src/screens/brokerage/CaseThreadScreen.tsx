@@ -1,0 +1,4 @@
+// SEAM
+export function CaseThreadScreen(): null {
+  return null;
+}

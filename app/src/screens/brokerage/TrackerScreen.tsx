@@ -1,0 +1,4 @@
+// SEAM
+export function TrackerScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function BrowseScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function ListingScreen(): null {
+  return null;
+}

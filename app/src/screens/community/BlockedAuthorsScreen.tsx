@@ -1,0 +1,4 @@
+// SEAM
+export function BlockedAuthorsScreen(): null {
+  return null;
+}

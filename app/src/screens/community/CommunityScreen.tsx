@@ -1,0 +1,4 @@
+// SEAM
+export function CommunityScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function MyPostsScreen(): null {
+  return null;
+}

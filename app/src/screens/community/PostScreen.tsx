@@ -1,0 +1,4 @@
+// SEAM
+export function PostScreen(): null {
+  return null;
+}

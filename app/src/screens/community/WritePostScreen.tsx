@@ -1,0 +1,4 @@
+// SEAM
+export function WritePostScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function CompareScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function OfferDetailScreen(): null {
+  return null;
+}

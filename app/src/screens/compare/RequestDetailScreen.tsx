@@ -1,0 +1,4 @@
+// SEAM
+export function RequestDetailScreen(): null {
+  return null;
+}

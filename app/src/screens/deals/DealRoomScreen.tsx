@@ -1,0 +1,4 @@
+// SEAM
+export function DealRoomScreen(): null {
+  return null;
+}

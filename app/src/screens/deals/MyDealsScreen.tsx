@@ -1,0 +1,4 @@
+// SEAM
+export function MyDealsScreen(): null {
+  return null;
+}

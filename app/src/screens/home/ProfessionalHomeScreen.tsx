@@ -1,0 +1,4 @@
+// SEAM
+export function ProfessionalHomeScreen(): null {
+  return null;
+}

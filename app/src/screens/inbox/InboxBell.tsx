@@ -1,0 +1,4 @@
+// SEAM
+export function InboxBell(): null {
+  return null;
+}

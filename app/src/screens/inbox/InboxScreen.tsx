@@ -1,0 +1,4 @@
+// SEAM
+export function InboxScreen(): null {
+  return null;
+}

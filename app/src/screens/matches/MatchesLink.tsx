@@ -1,0 +1,6 @@
+// SEAM
+import type { OwnRequest } from '@naranhi/domain/requests/request';
+
+export function MatchesLink(_props: { request: OwnRequest }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function MatchesScreen(): null {
+  return null;
+}

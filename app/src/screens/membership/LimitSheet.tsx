@@ -1,0 +1,4 @@
+// SEAM
+export function LimitSheet(_props: { onSlotFreed(): void; onClose(): void }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function MembershipQueue(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function MembershipScreen(): null {
+  return null;
+}

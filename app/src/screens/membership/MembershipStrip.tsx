@@ -1,0 +1,4 @@
+// SEAM
+export function MembershipStrip(): null {
+  return null;
+}

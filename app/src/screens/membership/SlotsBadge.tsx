@@ -1,0 +1,4 @@
+// SEAM
+export function SlotsBadge(): null {
+  return null;
+}

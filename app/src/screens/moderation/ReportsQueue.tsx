@@ -1,0 +1,4 @@
+// SEAM
+export function ReportsQueue(): null {
+  return null;
+}

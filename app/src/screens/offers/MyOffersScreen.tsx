@@ -1,0 +1,4 @@
+// SEAM
+export function MyOffersScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function SendOfferScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function ChangeContactScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function DeleteAccountScreen(): null {
+  return null;
+}

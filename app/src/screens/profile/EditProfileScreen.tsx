@@ -1,0 +1,4 @@
+// SEAM
+export function EditProfileScreen(): null {
+  return null;
+}

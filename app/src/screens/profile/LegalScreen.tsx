@@ -1,0 +1,4 @@
+// SEAM
+export function LegalScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function ProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function EditRequestScreen(): null {
+  return null;
+}

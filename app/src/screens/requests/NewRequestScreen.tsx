@@ -1,0 +1,4 @@
+// SEAM
+export function NewRequestScreen(): null {
+  return null;
+}

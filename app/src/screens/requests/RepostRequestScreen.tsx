@@ -1,0 +1,4 @@
+// SEAM
+export function RepostRequestScreen(): null {
+  return null;
+}

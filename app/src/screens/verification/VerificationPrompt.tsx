@@ -1,0 +1,4 @@
+// SEAM
+export function VerificationPrompt(): null {
+  return null;
+}

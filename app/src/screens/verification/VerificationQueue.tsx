@@ -1,0 +1,4 @@
+// SEAM
+export function VerificationQueue(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function VerificationScreen(): null {
+  return null;
+}

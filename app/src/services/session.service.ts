@@ -1,0 +1,68 @@
+import type { SignUpInput } from '@naranhi/domain/accounts/account';
+import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
+import type { ContactInput } from '@naranhi/domain/accounts/contact';
+import type { Language } from '@naranhi/domain/common/language';
+
+import { clearCache, restoreCache } from '../api/cache';
+import { call, refreshTokens } from '../api/client';
+import { isRefusal } from '../api/failures';
+import { device } from '../config/runtime';
+import { clearPersonalStores, restoreStores } from '../stores/persisted';
+import { usePhoneStore } from '../stores/phone.store';
+import { dropTokens, keepTokens, sessionFrom, useSessionStore } from '../stores/session.store';
+
+/** Needs no network, so that the app opens offline. */
+export async function restoreSession(): Promise<void> {
+  // Whichever of these cannot be read, the app still opens, with less.
+  const [stored] = await Promise.allSettled([
+    device().keychain.read(),
+    restoreStores(),
+    restoreCache(),
+  ]);
+  const session = stored.status === 'fulfilled' && stored.value ? sessionFrom(stored.value) : null;
+  if (session) await handPhoneTo(session.userId ?? session.id);
+  useSessionStore.setState({ isRestored: true, session });
+}
+
+/** An expired session leaves the cache and drafts in place, for the same account to come back to. */
+async function handPhoneTo(ownerId: string | null): Promise<void> {
+  if (usePhoneStore.getState().dataOwnerId === ownerId) return;
+  clearPersonalStores();
+  await clearCache();
+  usePhoneStore.setState({ dataOwnerId: ownerId });
+}
+
+export function sendCode(
+  contact: ContactInput,
+  language: Language,
+): Promise<{ resendAfterSeconds: number }> {
+  return call(authApi.sendCode, { body: { ...contact, language } });
+}
+
+export async function signIn(body: ContactInput & { code: string }): Promise<void> {
+  const tokens = await call(authApi.verify, { body });
+  const session = sessionFrom(tokens);
+  await handPhoneTo(session.userId ?? session.id);
+  await keepTokens(tokens);
+}
+
+export async function createAccount(body: SignUpInput): Promise<void> {
+  await call(accountsApi.signUp, { body }).catch((failure: unknown) => {
+    // An earlier try worked, and its reply was lost.
+    if (!isRefusal(failure, 'already_signed_up')) throw failure;
+  });
+}
+
+/** Takes a token that carries the new role, which opens the main screens. */
+export async function enterWithNewAccount(): Promise<void> {
+  await refreshTokens();
+  usePhoneStore.setState({ dataOwnerId: useSessionStore.getState().session?.userId ?? null });
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = useSessionStore.getState().session?.tokens.refreshToken;
+  // Signing out must work offline too. The phone then forgets the tokens, which lapse unused.
+  if (refreshToken) call(authApi.signOut, { body: { refreshToken } }).catch(() => {});
+  await dropTokens();
+  await handPhoneTo(null);
+}

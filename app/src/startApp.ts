@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import { watchConnection } from './api/connection';
+import { App } from './App';
+import { type Runtime, setRuntime } from './config/runtime';
+import { startTranslating } from './i18n/i18n';
+import { restoreSession } from './services/session.service';
+
+/** Gives the root component. The entry point decides which server and which device it gets. */
+export function startApp(runtime: Runtime): ComponentType {
+  setRuntime(runtime);
+  startTranslating();
+  watchConnection();
+  void restoreSession();
+  return App;
+}

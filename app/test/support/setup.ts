@@ -1,0 +1,27 @@
+// Native modules get the mocks that their own makers ship. The network is real.
+import { configure } from '@testing-library/react-native';
+import WebSocket from 'ws';
+import XMLHttpRequest from 'xhr2';
+
+Object.assign(globalThis, { XMLHttpRequest, WebSocket });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// With no native views there are no node handles, which every sheet would remark on.
+const { warn } = console;
+console.warn = (message, ...rest) => /node handle/.test(message) || warn(message, ...rest);
