@@ -1,0 +1,4 @@
+// SEAM
+export function MapView(): null {
+  return null;
+}

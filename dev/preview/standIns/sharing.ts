@@ -1,0 +1,5 @@
+import type { Sharing } from '../../../app/src/device/sharing';
+
+export const sharing: Sharing = {
+  share: async ({ message }) => window.alert(message),
+};

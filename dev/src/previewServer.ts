@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import type { AddressInfo } from 'node:net';
+import { dirname } from 'node:path';
+
+import express from 'express';
+import Metro from 'metro';
+
+const { resolve } = createRequire(import.meta.url);
+
+/** What a phone has built in or bundled, by the address that the page asks for it at. */
+const STATIC_FOLDERS = {
+  '/': dirname(resolve('../preview/page/index.html')),
+  '/fonts/roboto': dirname(resolve('@fontsource/roboto')),
+  '/fonts/noto-sans-kr': dirname(resolve('@fontsource/noto-sans-kr')),
+  '/fonts/icons': dirname(
+    resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+  ),
+};
+
+interface PreviewOptions {
+  port?: number;
+  /** Follows edits and keeps React's warnings. Otherwise the bundle is built once, as for release. */
+  isLive?: boolean;
+  /** What the side panel shows. */
+  panel?: { apiUrl: string; accounts: object[] };
+}
+
+/** Serves the app for a browser. It is ready once the first bundle has been built. */
+export async function startPreview({
+  port = 0,
+  isLive = false,
+  panel,
+}: PreviewOptions = {}): Promise<{ url: string; stop(): Promise<void> }> {
+  const config = await Metro.loadConfig({ config: resolve('../preview/metro.config.cjs') });
+  const quiet = { ...config, reporter: { update() {} } };
+  const metro = await Metro.createConnectMiddleware(quiet, { watch: isLive });
+
+  const app = express();
+  for (const [path, folder] of Object.entries(STATIC_FOLDERS))
+    app.use(path, express.static(folder));
+  app.get('/preview.json', (_request, response) => response.json(panel));
+  app.get('/app.js', (_request, response) =>
+    response.redirect(`/dev/preview/index.bundle?platform=web&minify=false&dev=${isLive}`),
+  );
+  app.use(metro.middleware);
+
+  const server = app.listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  const bundle = await fetch(`${url}/app.js`);
+  const text = await bundle.text();
+  if (!bundle.ok) throw new Error(`The app did not bundle: ${text.slice(0, 2000)}`);
+
+  return {
+    url,
+    async stop() {
+      server.close().closeAllConnections();
+      await metro.end();
+    },
+  };
+}

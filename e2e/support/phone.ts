@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+
+/** One person's phone: a page, driven only by what is on the screen. */
+export function phoneOf(page) {
+  const control = (role, name) =>
+    page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+  const text = (shown) => page.getByText(shown).filter({ visible: true });
+
+  return {
+    page,
+    control,
+    text,
+    tap: (name, role = 'button') => control(role, name).click(),
+    type: (label, typed) => control('textbox', label).fill(typed),
+    pick: (label, choice) => control('combobox', label).selectOption({ label: choice }),
+    async pickDate(label, day) {
+      await page
+        .getByRole('button', { name: `${label}:` })
+        .last()
+        .click();
+      const picker = page.getByRole('dialog', { name: label, exact: true });
+      await picker.locator('input').fill(day);
+      await picker.getByRole('button').first().click();
+      await expect(picker).toBeHidden();
+    },
+    sees: (shown) => expect(text(shown).first()).toBeVisible(),
+    doesNotSee: (shown) => expect(text(shown)).toHaveCount(0),
+    /** As if the app were killed and opened again. */
+    restart: () => page.reload(),
+  };
+}
