@@ -11,6 +11,7 @@ import {
   withdrawOffer,
 } from '../services/offers.service';
 import { useChange } from './useChange';
+import { refreshListings } from './useListings';
 import { type Pages, usePages } from './usePages';
 
 export function useOffer(id: string): UseQueryResult<OfferDetail> {
@@ -26,9 +27,11 @@ export function useOfferCounts(): UseQueryResult<Record<OfferStatus, number>> {
 }
 
 export function useSendOffer(): typeof sendOffer {
-  return useChange(sendOffer);
+  const send = useChange(sendOffer);
+  return (...offer) => send(...offer).finally(refreshListings);
 }
 
 export function useWithdrawOffer(): typeof withdrawOffer {
-  return useChange(withdrawOffer);
+  const withdraw = useChange(withdrawOffer);
+  return (id) => withdraw(id).finally(refreshListings);
 }

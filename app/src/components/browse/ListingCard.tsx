@@ -1,11 +1,48 @@
-// SEAM
+import { statusAt } from '@naranhi/domain/requests/lifeCycle';
 import type { ListedRequest } from '@naranhi/domain/requests/request';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-export function ListingCard(_props: {
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../i18n/words';
+import { RequestHeadline } from '../requests/RequestHeadline';
+import { RequestStatusBadge } from '../requests/StatusBadges';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Divider, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface Props {
   listing: ListedRequest;
   onPress(): void;
+  /** Extra lines, above the footer. */
   children?: ReactNode;
-}): null {
-  return null;
+}
+
+export function ListingCard({ listing, onPress, children }: Props): ReactElement {
+  const { t, alias, ago, span } = useWords();
+  const now = useNow();
+  const status = statusAt(listing, now);
+
+  return (
+    <Card onPress={onPress}>
+      <Row spread wrap>
+        <Text step="strong">{alias(listing.ownerAlias)}</Text>
+        <Text step="caption">{ago(listing.createdAt, now)}</Text>
+      </Row>
+      <RequestHeadline request={listing} />
+      {children}
+      <Divider />
+      <Row spread wrap>
+        <Row wrap>
+          <Text step="small">{t('market.offers', { count: listing.offerCount })}</Text>
+          {listing.myOffer && <Badge tone="info" icon="check" label={t('browse.offered')} />}
+        </Row>
+        {status === 'open' ? (
+          <Text step="caption">{t('common.timeLeft', { span: span(now, listing.expiresAt) })}</Text>
+        ) : (
+          <RequestStatusBadge status={status} />
+        )}
+      </Row>
+    </Card>
+  );
 }
