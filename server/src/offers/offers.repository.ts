@@ -2,7 +2,7 @@ import type { MarketRole } from '@naranhi/domain/accounts/roles';
 import type { Instant } from '@naranhi/domain/common/time';
 import type { PricedTerms } from '@naranhi/domain/offers/offer';
 import type { OfferStatus } from '@naranhi/domain/offers/status';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
 import { andIf } from '../database/filters';
@@ -31,13 +31,14 @@ export interface OffersRepository {
   find(id: string): Promise<RatedOffer | undefined>;
   /** Oldest first. */
   listOn(requestId: string): Promise<RatedOffer[]>;
+  /** This and `countSentBy` go by each offer's status at `now`, as `offerStatusAt` gives it. */
   listSentBy(
-    filter: { offererId: string; status?: OfferStatus },
+    filter: { offererId: string; status?: OfferStatus; now: Instant },
     slice: Slice,
   ): Promise<RatedOffer[]>;
   /** In the order in which their requests are to be locked. */
   listLiveBy(offererId: string): Promise<RatedOffer[]>;
-  countSentBy(offererId: string): Promise<Record<OfferStatus, number>>;
+  countSentBy(offererId: string, now: Instant): Promise<Record<OfferStatus, number>>;
   setStatus(id: string, status: OfferStatus): Promise<void>;
   declineLive(requestId: string): Promise<Pick<OfferRecord, 'id' | 'offererId'>[]>;
 }
@@ -47,6 +48,12 @@ const OFFERS = sql`
     offerer_role AS "offererRole", alias, status, terms, offers.created_at AS "createdAt",
     users.verification = 'approved' AS "isVerified", users.completed_deals AS "completedDeals"
   FROM offers JOIN users ON users.id = offers.offerer_id`;
+
+function statusAt(now: Instant): Sql {
+  return sql`CASE
+    WHEN status = 'sent' AND (SELECT expires_at FROM requests WHERE id = request_id) <= ${now}
+    THEN 'declined' ELSE status END`;
+}
 
 export function offersRepository(db: Connection): OffersRepository {
   return {
@@ -62,23 +69,23 @@ export function offersRepository(db: Connection): OffersRepository {
     listOn: (requestId) =>
       db.all(sql`${OFFERS} WHERE request_id = ${requestId} ORDER BY offers.created_at, offers.id`),
 
-    listSentBy: ({ offererId, status }, slice) =>
+    listSentBy: ({ offererId, status, now }, slice) =>
       db.all(sql`
         ${OFFERS} WHERE offerer_id = ${offererId}
-        ${andIf(status, sql`status = ${status}`)} ${newestFirst('offers', slice)}`),
+        ${andIf(status, sql`${statusAt(now)} = ${status}`)} ${newestFirst('offers', slice)}`),
 
     listLiveBy: (offererId) =>
       db.all(
         sql`${OFFERS} WHERE offerer_id = ${offererId} AND status = 'sent' ORDER BY request_id`,
       ),
 
-    countSentBy: (offererId) =>
+    countSentBy: (offererId, now) =>
       db.one(sql`
         SELECT count(*) FILTER (WHERE status = 'sent') AS sent,
           count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
           count(*) FILTER (WHERE status = 'selected') AS selected,
           count(*) FILTER (WHERE status = 'declined') AS declined
-        FROM offers WHERE offerer_id = ${offererId}`),
+        FROM (SELECT ${statusAt(now)} AS status FROM offers WHERE offerer_id = ${offererId}) AS mine`),
 
     async setStatus(id, status) {
       await db.run(sql`UPDATE offers SET status = ${status} WHERE id = ${id}`);

@@ -14,7 +14,9 @@ export const offerRoutes: Route[] = [
     markOffersSeen(deps, user, id, body.upTo),
   ),
   route(offersApi.mine, (deps, { user, query }) => listMyOffers(deps, user, query)),
-  route(offersApi.counts, ({ database }, { user }) => database.offers.countSentBy(user.id)),
+  route(offersApi.counts, ({ database, clock }, { user }) =>
+    database.offers.countSentBy(user.id, clock.now()),
+  ),
   route(offersApi.read, (deps, { user, id }) => readOffer(deps, user, id)),
   route(offersApi.withdraw, (deps, { user, id }) => withdrawOffer(deps, user, id)),
 ];

@@ -41,9 +41,11 @@ export async function listMyOffers(
   sender: User,
   query: MyOffersQuery,
 ): Promise<Page<OfferDetail>> {
+  const now = clock.now();
+  const filter = { offererId: sender.id, status: query.status, now };
   const { items: offers, nextCursor } = await readPage(
     query,
-    (slice) => database.offers.listSentBy({ offererId: sender.id, status: query.status }, slice),
+    (slice) => database.offers.listSentBy(filter, slice),
     (offer) => offer,
   );
   const [requests, deals] = await Promise.all([
@@ -51,7 +53,6 @@ export async function listMyOffers(
     database.deals.findByOffers(offers.map((offer) => offer.id)),
   ]);
 
-  const now = clock.now();
   const items = offers.map((offer) => {
     const request = found(requests.find(({ id }) => id === offer.requestId));
     const deal = deals.find(({ offerId }) => offerId === offer.id);
