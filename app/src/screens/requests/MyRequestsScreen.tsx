@@ -43,7 +43,7 @@ export function MyRequestsScreen({ navigation, route }: ScreenProps<'MyRequests'
         empty={
           <EmptyState
             icon="text-box-plus-outline"
-            title={t('home.noRequests')}
+            title={t(state ? `home.noneIn.${state}` : 'home.noRequests')}
             action={{
               label: t('home.postRequest'),
               onPress: () => navigation.navigate('NewRequest', {}),
