@@ -1,4 +1,4 @@
-const PROFESSIONAL_ROLES = ['agent', 'phone_seller', 'provider'] as const;
+export const PROFESSIONAL_ROLES = ['agent', 'phone_seller', 'provider'] as const;
 /** The roles that trade, and that a new account chooses from. */
 export const MARKET_ROLES = ['consumer', ...PROFESSIONAL_ROLES] as const;
 /** The roles that only an operator can grant. */

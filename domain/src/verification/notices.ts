@@ -1,1 +1,5 @@
-export const VERIFICATION_NOTICES = [] as const;
+export const VERIFICATION_NOTICES = [
+  'verification_approved',
+  'verification_rejected',
+  'verification_revoked',
+] as const;

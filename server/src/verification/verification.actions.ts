@@ -1,0 +1,126 @@
+import type { Page, PageQuery } from '@naranhi/domain/api/page';
+import { enforce, found, Refusal } from '@naranhi/domain/api/refusal';
+import {
+  type Application,
+  type ApplicationInput,
+  refusalToApply,
+  standingOf,
+  type Verification,
+} from '@naranhi/domain/verification/verification';
+
+import { lockActor } from '../accounts/actor';
+import type { User } from '../accounts/users.repository';
+import { type Attempt, createOnce } from '../attempts/attempts.actions';
+import { readPage } from '../database/paging';
+import type { Core } from '../dependencies';
+import { withdrawOffersOf } from '../offers/withdrawal.actions';
+import { attachUploads, detachUploads } from '../uploads/attaching.actions';
+import { transact, type Work } from '../work';
+import { applicationView, verificationView } from './verification.views';
+
+type Decision = { status: 'approved'; reason: null } | { status: 'rejected'; reason: string };
+
+export function apply(
+  core: Core,
+  caller: User,
+  input: ApplicationInput,
+  attempt: Attempt | undefined,
+): Promise<Verification> {
+  return transact(core, async (work) => {
+    const user = await lockActor(work, caller);
+    const id = await createOnce(work, attempt, async (id) => {
+      enforce(refusalToApply(standingOf(user, await work.verifications.findOf(user.id))));
+      await removeVerificationOf(work, user.id);
+      await attachUploads(work, {
+        ids: [input.uploadId],
+        uploaderId: user.id,
+        purpose: 'licence',
+        field: 'uploadId',
+      });
+      await work.verifications.add({
+        ...input,
+        id,
+        userId: user.id,
+        status: 'pending',
+        reason: null,
+        createdAt: work.now,
+        decidedAt: null,
+      });
+      await work.users.save({ ...user, verification: 'pending' });
+      await refreshQueue(work);
+    });
+    return verificationView(found(await work.verifications.find(id)));
+  });
+}
+
+export async function readLatest({ database }: Core, user: User): Promise<Verification | null> {
+  const latest = await database.verifications.findOf(user.id);
+  return latest ? verificationView(latest) : null;
+}
+
+export function listQueue({ database }: Core, query: PageQuery): Promise<Page<Application>> {
+  return readPage(query, (slice) => database.verifications.listPending(slice), applicationView);
+}
+
+export function decide(core: Core, id: string, decision: Decision): Promise<Verification> {
+  return transact(core, async (work) => {
+    const { userId } = found(await work.verifications.find(id));
+    const applicant = found(await work.users.lock(userId));
+    // Read again, now that no other moderator can be deciding it.
+    const application = found(await work.verifications.find(id));
+    // The same decision again is a retry after a lost reply.
+    const isRetry =
+      application.status === decision.status && application.reason === decision.reason;
+    if (isRetry) return verificationView(application);
+    if (application.status !== 'pending') throw new Refusal('application_decided');
+
+    const decided = { ...application, ...decision, decidedAt: work.now };
+    await work.verifications.saveDecision(decided);
+    await work.users.save({ ...applicant, verification: decision.status });
+    work.notify(userId, {
+      kind: `verification_${decision.status}`,
+      link: { to: 'verification' },
+      values: decision.reason === null ? undefined : { reason: decision.reason },
+    });
+    await refreshQueue(work);
+    return verificationView(decided);
+  });
+}
+
+/** Locks the user, so call it before locking a request. They can apply again. */
+export async function revokeVerification(
+  work: Work,
+  userId: string,
+  reason: string,
+): Promise<void> {
+  const user = await work.users.lock(userId);
+  if (user?.verification !== 'approved') throw new Refusal('nothing_to_revoke');
+
+  const approval = await work.verifications.findOf(userId);
+  if (approval) {
+    const decidedAt = work.now;
+    await work.verifications.saveDecision({ ...approval, status: 'revoked', reason, decidedAt });
+  }
+  await work.users.save({ ...user, verification: 'rejected' });
+  await withdrawOffersOf(work, userId);
+  work.notify(userId, {
+    kind: 'verification_revoked',
+    link: { to: 'verification' },
+    values: { reason },
+  });
+}
+
+/** Removes a locked user's application, if they have one, and lets go of its licence image. */
+export async function removeVerificationOf(work: Work, userId: string): Promise<void> {
+  const application = await work.verifications.findOf(userId);
+  if (!application) return;
+  await work.verifications.remove(application.id);
+  await detachUploads(work, [application.uploadId]);
+  if (application.status === 'pending') await refreshQueue(work);
+}
+
+async function refreshQueue(work: Work): Promise<void> {
+  for (const userId of await work.users.idsWithRole('moderator')) {
+    work.announce({ userId }, 'mine:changed', {});
+  }
+}
