@@ -17,3 +17,13 @@ export function useServerEvent<Name extends keyof ServerEvents>(
     return () => void events.off<string>(name, listener);
   }, [name]);
 }
+
+/** Runs on every connection and reconnection from now on. */
+export function useOnConnect(handle: () => unknown): void {
+  const onConnect = useEffectEvent(handle);
+  useEffect(() => {
+    const listener = (): void => void onConnect();
+    socket().on('connect', listener);
+    return () => void socket().off('connect', listener);
+  }, []);
+}

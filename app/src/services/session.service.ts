@@ -28,7 +28,7 @@ export async function restoreSession(): Promise<void> {
 async function handPhoneTo(ownerId: string | null): Promise<void> {
   if (usePhoneStore.getState().dataOwnerId === ownerId) return;
   clearPersonalStores();
-  await clearCache();
+  await Promise.all([clearCache(), device().notifications.clear()]);
   usePhoneStore.setState({ dataOwnerId: ownerId });
 }
 

@@ -7,11 +7,12 @@ interface PhoneState {
   language: Language | null;
   /** The account whose cache and drafts this phone holds. */
   dataOwnerId: string | null;
+  hasAskedToNotify: boolean;
 }
 
 export const usePhoneStore = createPhoneStore<PhoneState>(
   { name: 'phone', version: 1 },
-  { language: null, dataOwnerId: null },
+  { language: null, dataOwnerId: null, hasAskedToNotify: false },
 );
 
 export function chooseLanguage(language: Language): void {

@@ -1,4 +1,4 @@
-/* global document, localStorage */
+/* global document */
 const { apiUrl, accounts } = await (await fetch('preview.json')).json();
 const phone = document.querySelector('iframe');
 const phoneUrl = `phone.html?api=${encodeURIComponent(apiUrl)}`;

@@ -7,7 +7,7 @@ export interface ServerEvents {
   'offer:new': { requestId: string; offerId: string };
   'deal:created': { dealId: string; requestId: string };
   'brokerage:stage': { caseId: string; dealId: string; stage: string };
-  'message:new': Message;
+  'message:new': Message & { dealId: string };
   'notification:new': Notification;
   /** Something of this user's changed that is not worth a notification. */
   'mine:changed': Record<string, never>;

@@ -52,6 +52,7 @@ const notice = z.object({
 });
 export type Notice = z.output<typeof notice>;
 export type NoticeKind = Notice['kind'];
+export type Link = Notice['link'];
 
 export const notification = notice.extend({ id, isRead: z.boolean(), createdAt: instant });
 export type Notification = z.output<typeof notification>;

@@ -32,7 +32,7 @@ export function sendMessage(core: Core, sender: User, input: MessageInput): Prom
     await work.messages.add(message);
     await work.deals.save({ ...deal, lastSeq: seq, [`${side}ReadSeq`]: seq });
     for (const userId of [deal.ownerId, deal.offererId]) {
-      work.announce({ userId }, 'message:new', message);
+      work.announce({ userId }, 'message:new', { ...message, dealId: deal.id });
     }
     return message;
   });

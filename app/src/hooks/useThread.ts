@@ -1,0 +1,85 @@
+import type { Message } from '@naranhi/domain/chat/message';
+import { completeUpTo, mergeMessages } from '@naranhi/domain/chat/thread';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { MINE, queryClient } from '../api/cache';
+import {
+  fetchMessagesAfter,
+  fetchMessagesBefore,
+  joinChat,
+  markChatRead,
+} from '../services/chat.service';
+import { forgetUnsent } from '../stores/unsent.store';
+import { useIsInForeground } from './useIsInForeground';
+import { useOnConnect } from './useServerEvent';
+
+function keyOf(chatId: string): string[] {
+  return ['chat', chatId];
+}
+
+function storedThread(chatId: string): Message[] {
+  return queryClient.getQueryData(keyOf(chatId)) ?? [];
+}
+
+/** The one way in for messages, whether fetched, pushed or confirmed. Gives the whole thread. */
+export function addToThread(chatId: string, arrivals: Message[]): Message[] {
+  const thread = mergeMessages(storedThread(chatId), arrivals);
+  queryClient.setQueryData(keyOf(chatId), thread);
+  forgetUnsent(arrivals.map(({ clientId }) => clientId));
+  return thread;
+}
+
+export function receiveMessage(message: Message): void {
+  const thread = addToThread(message.chatId, [message]);
+  const hasGap = completeUpTo(thread) !== thread.at(-1)?.seq;
+  if (hasGap) void queryClient.invalidateQueries({ queryKey: keyOf(message.chatId) });
+  refreshUnreadCounts();
+}
+
+function refreshUnreadCounts(): void {
+  void queryClient.invalidateQueries({ queryKey: [MINE, 'deals'] });
+}
+
+async function catchUp(chatId: string, signal: AbortSignal): Promise<Message[]> {
+  const upTo = completeUpTo(storedThread(chatId));
+  const missed = await (upTo ? fetchMessagesAfter(chatId, upTo) : fetchMessagesBefore(chatId));
+  return signal.aborted ? missed : addToThread(chatId, missed);
+}
+
+interface Thread {
+  messages: UseQueryResult<Message[]>;
+  /** Absent once the first message is here. */
+  loadEarlier?(): Promise<unknown>;
+}
+
+/** An open chat. It catches up after every reconnection, and marks what is on screen as read. */
+export function useThread(chatId: string): Thread {
+  const messages = useQuery({
+    queryKey: keyOf(chatId),
+    queryFn: ({ signal }) => catchUp(chatId, signal),
+    staleTime: 0,
+  });
+  const firstSeq = messages.data?.[0]?.seq ?? 1;
+  const lastSeq = messages.data?.at(-1)?.seq;
+  const isFocused = useIsFocused();
+  const isBeingRead = useIsInForeground() && isFocused;
+
+  // Joining comes first, so that nothing falls between the fetch and the live events.
+  useOnConnect(() =>
+    joinChat(chatId).then(
+      () => messages.refetch(),
+      () => {},
+    ),
+  );
+
+  useEffect(() => {
+    // If this fails, the deal keeps its unread count until the thread is next read.
+    if (isBeingRead && lastSeq) markChatRead(chatId, lastSeq).then(refreshUnreadCounts, () => {});
+  }, [chatId, lastSeq, isBeingRead]);
+
+  const loadEarlier = async (): Promise<Message[]> =>
+    addToThread(chatId, await fetchMessagesBefore(chatId, firstSeq));
+  return { messages, loadEarlier: firstSeq > 1 ? loadEarlier : undefined };
+}

@@ -1,0 +1,77 @@
+import type { Message } from '@naranhi/domain/chat/message';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { MessageRow } from '../../components/chat/MessageRow';
+import { UnsentRows } from '../../components/chat/UnsentRows';
+import { Button } from '../../components/ui/Button';
+import { NotLoaded } from '../../components/ui/Loaded';
+import { Notice } from '../../components/ui/Notice';
+import { useBusyPress } from '../../hooks/useBusyPress';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOutbox } from '../../hooks/useOutbox';
+import { useUserId } from '../../hooks/useSession';
+import { useThread } from '../../hooks/useThread';
+import { useWords } from '../../i18n/words';
+import { GUTTER } from '../../theme/shape';
+
+/** An inverted list: its header is at the bottom of the screen, and its end at the top. */
+export function ChatThread({ chatId }: { chatId: string }): ReactElement {
+  const { t } = useWords();
+  const userId = useUserId();
+  const isOnline = useIsOnline();
+  const { messages, loadEarlier } = useThread(chatId);
+  const outbox = useOutbox(chatId);
+  const earlier = useBusyPress(() => isOnline && loadEarlier?.());
+  const newestFirst = useMemo(() => [...(messages.data ?? [])].reverse(), [messages.data]);
+  const list = useRef<FlatList<Message>>(null);
+
+  const justWritten = outbox.waiting.at(-1)?.clientId;
+  useEffect(() => {
+    if (justWritten) list.current?.scrollToOffset({ offset: 0 });
+  }, [justWritten]);
+
+  function top(): ReactElement | null {
+    if (!messages.data) return <NotLoaded query={messages} />;
+    if (messages.data.length === 0) {
+      return <Notice icon="lock-open-variant-outline">{t('deals.noMessages')}</Notice>;
+    }
+    if (!loadEarlier) return null;
+    return (
+      <Button
+        needsNetwork
+        look="plain"
+        size="small"
+        label={t('deals.earlier')}
+        onPress={loadEarlier}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      inverted
+      data={newestFirst}
+      keyExtractor={({ seq }) => String(seq)}
+      renderItem={({ item, index }) => (
+        <MessageRow
+          body={item.body}
+          isMine={item.senderId === userId}
+          sentAt={item.createdAt}
+          previousSentAt={newestFirst[index + 1]?.createdAt}
+        />
+      )}
+      ListHeaderComponent={<UnsentRows outbox={outbox} />}
+      ListFooterComponent={top()}
+      onEndReached={earlier.press}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.thread}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 12 },
+});

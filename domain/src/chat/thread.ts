@@ -1,0 +1,12 @@
+import type { Message } from './message';
+
+/** Messages arrive twice and out of order, so a thread is always rebuilt by their numbers. */
+export function mergeMessages(thread: Message[], arrivals: Message[]): Message[] {
+  const bySeq = new Map([...thread, ...arrivals].map((message) => [message.seq, message]));
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
+/** The number after which the thread may be missing something: its first gap, or else its end. */
+export function completeUpTo(thread: Message[]): number | undefined {
+  return thread.find(({ seq }, index) => thread[index + 1]?.seq !== seq + 1)?.seq;
+}
