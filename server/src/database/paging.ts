@@ -5,7 +5,7 @@ import { type Instant, instant } from '@naranhi/domain/common/time';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
-/** A row's place in a list that runs newest first. */
+/** A row's place in a list that runs by age. */
 export interface Position {
   createdAt: Instant;
   id: string;
@@ -49,4 +49,13 @@ export function newestFirst(tableName: string, { after, limit }: Slice): Sql {
     ? sql`AND (${table}.created_at, ${table}.id) < (${after.createdAt}, ${after.id})`
     : empty;
   return sql`${follows} ORDER BY ${table}.created_at DESC, ${table}.id DESC LIMIT ${limit}`;
+}
+
+/** The same for a queue, where whoever has waited longest comes first. */
+export function oldestFirst(tableName: string, { after, limit }: Slice): Sql {
+  const table = raw(tableName);
+  const follows = after
+    ? sql`AND (${table}.created_at, ${table}.id) > (${after.createdAt}, ${after.id})`
+    : empty;
+  return sql`${follows} ORDER BY ${table}.created_at, ${table}.id LIMIT ${limit}`;
 }

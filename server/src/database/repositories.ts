@@ -14,6 +14,7 @@ import { type CasesRepository, casesRepository } from '../brokerage/cases.reposi
 import { type MessagesRepository, messagesRepository } from '../chat/messages.repository';
 import { type BlocksRepository, blocksRepository } from '../community/blocks.repository';
 import { type CommentsRepository, commentsRepository } from '../community/comments.repository';
+import { type LikesRepository, likesRepository } from '../community/likes.repository';
 import { type PostsRepository, postsRepository } from '../community/posts.repository';
 import { type DealsRepository, dealsRepository } from '../deals/deals.repository';
 import { type PinsRepository, pinsRepository } from '../map/pins.repository';
@@ -22,7 +23,15 @@ import {
   type MembershipsRepository,
   membershipsRepository,
 } from '../membership/memberships.repository';
+import {
+  type ModerationQueueRepository,
+  moderationQueueRepository,
+} from '../moderation/moderationQueue.repository';
 import { type ReportsRepository, reportsRepository } from '../moderation/reports.repository';
+import {
+  type SuspensionsRepository,
+  suspensionsRepository,
+} from '../moderation/suspensions.repository';
 import {
   type NotificationsRepository,
   notificationsRepository,
@@ -53,10 +62,12 @@ export interface Repositories {
   comments: CommentsRepository;
   deals: DealsRepository;
   erasure: ErasureRepository;
+  likes: LikesRepository;
   listings: ListingsRepository;
   matches: MatchesRepository;
   memberships: MembershipsRepository;
   messages: MessagesRepository;
+  moderationQueue: ModerationQueueRepository;
   notifications: NotificationsRepository;
   offers: OffersRepository;
   pins: PinsRepository;
@@ -66,6 +77,7 @@ export interface Repositories {
   requests: RequestsRepository;
   sessions: SessionsRepository;
   settings: SettingsRepository;
+  suspensions: SuspensionsRepository;
   uploads: UploadsRepository;
   users: UsersRepository;
   verifications: VerificationsRepository;
@@ -88,10 +100,12 @@ export function repositoriesOver(db: Connection): Repositories {
     comments: commentsRepository(db),
     deals: dealsRepository(db),
     erasure: erasureRepository(db),
+    likes: likesRepository(db),
     listings: listingsRepository(db),
     matches: matchesRepository(db),
     memberships: membershipsRepository(db),
     messages: messagesRepository(db),
+    moderationQueue: moderationQueueRepository(db),
     notifications: notificationsRepository(db),
     offers: offersRepository(db),
     pins: pinsRepository(db),
@@ -101,6 +115,7 @@ export function repositoriesOver(db: Connection): Repositories {
     requests: requestsRepository(db),
     sessions: sessionsRepository(db),
     settings: settingsRepository(db),
+    suspensions: suspensionsRepository(db),
     uploads: uploadsRepository(db),
     users: usersRepository(db),
     verifications: verificationsRepository(db),
