@@ -53,6 +53,11 @@ export function legalMaximum(transaction: Transaction): LegalMaximum {
   return { amountKrw, ratePct: rateBp / 100, feeKrw };
 }
 
+/** Whether a small transaction's ceiling sets the maximum, and not its rate. */
+export function isAtCeiling({ amountKrw, ratePct, feeKrw }: LegalMaximum): boolean {
+  return percentOf(amountKrw, ratePct) > feeKrw;
+}
+
 function chargeableAmount({ method, priceKrw, monthlyRentKrw = 0 }: Transaction): number {
   if (method !== 'monthly') return priceKrw;
   const usual = priceKrw + monthlyRentKrw * 100;

@@ -1,12 +1,67 @@
-// SEAM
 import type { MarketRole } from '@naranhi/domain/accounts/roles';
+import { commission, feeOn } from '@naranhi/domain/comparing/apartmentCost';
+import { honestFigure } from '@naranhi/domain/comparing/honestFigure';
+import { twoYearCost } from '@naranhi/domain/comparing/phoneCost';
+import { isEstimate } from '@naranhi/domain/comparing/ranking';
+import type { Side } from '@naranhi/domain/deals/deal';
 import type { OfferTerms } from '@naranhi/domain/offers/offer';
-import type { RequestTerms } from '@naranhi/domain/requests/request';
+import {
+  type ApartmentTerms,
+  isApartment,
+  type RequestTerms,
+} from '@naranhi/domain/requests/request';
+import type { ReactElement } from 'react';
 
-export function OfferFigures(_props: {
+import { useWords } from '../../i18n/words';
+import { Notice } from '../ui/Notice';
+import { Stack } from '../ui/Stack';
+import { FigureCard } from './FigureCard';
+import { describeLimit } from './wording/apartmentFacts';
+
+interface Props {
   request: RequestTerms;
   offererRole: MarketRole;
   terms: OfferTerms;
-}): null {
-  return null;
+  /** Who is reading. Both sides see the same amounts. */
+  viewer?: Side;
+  ratePct?: number;
+}
+
+/** What an offer really comes to, with the arithmetic. */
+export function OfferFigures(props: Props): ReactElement {
+  const { request, offererRole, terms, viewer = 'offerer' } = props;
+  const { t } = useWords();
+  return (
+    <Stack>
+      <FigureCard isMain figure={honestFigure(request, terms, props.ratePct)} viewer={viewer} />
+      {request.category === 'phone' && <FigureCard figure={twoYearCost(terms)} />}
+      {isApartment(request) && <Fee request={request} terms={terms} />}
+      {isEstimate(request, { offererRole }) && <Notice>{t('compare.estimateNotice')}</Notice>}
+    </Stack>
+  );
+}
+
+function Fee({
+  request,
+  terms,
+}: {
+  request: ApartmentTerms;
+  terms: OfferTerms;
+}): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const fee = feeOn(request, terms);
+  if (!fee) return null;
+
+  const quote = { rate: terms.commissionPct, limit: describeLimit(fee.legal, words) };
+  return (
+    <>
+      {request.aptFields.method === 'monthly' && (
+        <FigureCard figure={commission(request, terms)} footnote={t('compare.rentCountsAs')} />
+      )}
+      {fee.isLimitedByLaw && (
+        <Notice icon="scale-balance">{t('compare.limitedByLaw', quote)}</Notice>
+      )}
+    </>
+  );
 }
