@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 
 import { queryClient } from '../../src/api/cache';
 import { startApp } from '../../src/startApp';
+import { usePhoneStore } from '../../src/stores/phone.store';
 import { useSessionStore } from '../../src/stores/session.store';
 import { fakeCamera } from '../fakes/camera';
 import { fakeCrashReports } from '../fakes/crashReports';
@@ -47,6 +48,7 @@ export async function type(label, text) {
 
 beforeEach(async () => {
   useSessionStore.setState({ isRestored: false, session: null });
+  usePhoneStore.setState(usePhoneStore.getInitialState());
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
   queryClient.clear();
