@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { Image } from 'expo-image';
 
 /** Raise it when a cached reply changes shape. An older cache is then dropped, and fetched again. */
 const CACHE_FORMAT = '1';
@@ -68,7 +69,7 @@ export async function restoreCache(): Promise<void> {
 
 export async function clearCache(): Promise<void> {
   queryClient.clear();
-  await persister.removeClient();
+  await Promise.all([persister.removeClient(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 export function refreshMine(): void {

@@ -34,6 +34,8 @@ interface EntryFormOptions<Values extends FieldValues, Schema extends z.ZodType>
 
 export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): Promise<void>;
+  /** Validates as `submit` does, and then does something other than send. */
+  whenValid(action: (values: Values) => unknown): Promise<void>;
   /** Why the last submit failed, unless the fields say it all. */
   failure: unknown;
   /** The fields that the last submit found wrong. */
@@ -41,6 +43,9 @@ export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Val
   /** The fields on screen, by name. */
   anchors: Map<string, View>;
   keepsDraft: boolean;
+  /** Whether it opened with a draft that has not been discarded since. */
+  isRestored: boolean;
+  discardDraft(): void;
 }
 
 /** A form that validates by the server's own rules, keeps its draft, and is safe to send twice. */
@@ -50,6 +55,7 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
   const { schema, toInput = (values) => values, fieldOf = {} } = options;
   const { explain } = useWords();
   const draft = useDraft(options.draftKey);
+  const [isRestored, setIsRestored] = useState(draft.savedValues !== undefined);
   const [anchors] = useState(() => new Map<string, View>());
   const [outcome, setOutcome] = useState<{ failure?: unknown; fields: string[] }>({ fields: [] });
 
@@ -107,9 +113,24 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
     }
   }
 
+  async function whenValid(action: (values: Values) => unknown): Promise<void> {
+    await form.handleSubmit(action, () => showReasons(reasonsAgainst(form.getValues())))();
+  }
+
+  function discardDraft(): void {
+    form.reset(options.initial);
+    draft.discard();
+    draft.renewKey();
+    setOutcome({ fields: [] });
+    setIsRestored(false);
+  }
+
   return {
     ...form,
-    submit: () => form.handleSubmit(send, () => showReasons(reasonsAgainst(form.getValues())))(),
+    submit: () => whenValid(send),
+    whenValid,
+    isRestored,
+    discardDraft,
     failure: outcome.failure,
     refusedFields: outcome.fields,
     anchors,

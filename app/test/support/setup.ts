@@ -1,9 +1,10 @@
 // Native modules get the mocks that their own makers ship. The network is real.
 import { configure } from '@testing-library/react-native';
 import WebSocket from 'ws';
-import XMLHttpRequest from 'xhr2';
 
-Object.assign(globalThis, { XMLHttpRequest, WebSocket });
+import { FormData, XMLHttpRequest } from './phoneNetwork';
+
+Object.assign(globalThis, { FormData, XMLHttpRequest, WebSocket });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,3 +26,8 @@ configure({ asyncUtilTimeout: 20_000 });
 // With no native views there are no node handles, which every sheet would remark on.
 const { warn } = console;
 console.warn = (message, ...rest) => /node handle/.test(message) || warn(message, ...rest);
+
+// Replies and events come from a real server whenever they come, and not inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

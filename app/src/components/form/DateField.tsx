@@ -16,6 +16,8 @@ import { Field, fieldBox, type FieldProps } from './Field';
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   earliest?: Day;
   latest?: Day;
+  /** For a date in a list: its × removes the row, in place of clearing the date. */
+  onRemove?(): void;
 }
 
 /** A day, or the empty text. */
@@ -51,11 +53,11 @@ export function DateField<Values extends FieldValues>(props: Props<Values>): Rea
           </Text>
           <Icon name="calendar-blank-outline" color="secondary" />
         </Touchable>
-        {props.isOptional && day !== '' && (
+        {(props.onRemove || (props.isOptional && day !== '')) && (
           <IconButton
             icon="close"
             label={t('common.clear', { label })}
-            onPress={() => field.onChange('')}
+            onPress={props.onRemove ?? (() => field.onChange(''))}
           />
         )}
       </Row>
