@@ -46,7 +46,8 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   );
 }
 
-function NextPage({ pages }: { pages: Pages<unknown> }): ReactElement | null {
+/** Ends a paged list. Use it alone where a list sits inside other scrolling content. */
+export function NextPage({ pages }: { pages: Pages<unknown> }): ReactElement | null {
   const { t } = useWords();
   if (!pages.hasNextPage) return null;
   if (pages.isFetchingNextPage) return <Spinner />;
