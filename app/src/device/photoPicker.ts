@@ -14,7 +14,7 @@ export interface PhotoPicker {
 }
 
 /** The server keeps no more than this, so sending more would only cost time and data. */
-export const LONGEST_SIDE = 2048;
+const LONGEST_SIDE = 2048;
 
 export function photoAt(uri: string): LocalPhoto {
   // Android refuses a part with no type. The server goes by the content, whatever is said here.

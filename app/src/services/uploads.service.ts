@@ -16,7 +16,7 @@ export function uploadPhoto(
 ): Promise<Upload> {
   const form = new FormData();
   form.append('purpose', purpose);
-  form.append('file', photo.file);
+  form.append('file', photo.file as Blob);
   // No Content-Type is set: React Native writes it, with the boundary.
   return call(uploadsApi.upload, undefined, {
     data: form,

@@ -1,0 +1,84 @@
+import type { Application } from '@naranhi/domain/verification/verification';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../i18n/words';
+import { radius } from '../../theme/shape';
+import { describeRole } from '../../utils/describeRole';
+import { Photo } from '../photos/Photo';
+import { PhotoViewer } from '../photos/PhotoViewer';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider, Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  application: Application;
+  onApprove(): void;
+  onReject(): void;
+}
+
+export function ApplicationCard({ application, onApprove, onReject }: Props): ReactElement {
+  const { businessName, registrationNumber, applicant, licenceImageUrl } = application;
+  const words = useWords();
+  const { t } = words;
+  const now = useNow();
+  const [isViewing, setIsViewing] = useState(false);
+
+  return (
+    <Card>
+      <Row gap={12} align="flex-start">
+        <Touchable
+          aria-label={`${t('verification.viewLicence')}: ${businessName}`}
+          onPress={() => setIsViewing(true)}
+        >
+          <Photo isConfidential url={licenceImageUrl} size="thumbnail" style={styles.licence} />
+        </Touchable>
+        <Stack grow gap={2}>
+          <Text step="cardTitle">{businessName}</Text>
+          <Text selectable step="strong" color="accentText">
+            {registrationNumber}
+          </Text>
+          <Text step="small">
+            {applicant.displayName} · {describeRole(words, applicant)}
+          </Text>
+          <Text step="caption">{words.ago(application.createdAt, now)}</Text>
+        </Stack>
+      </Row>
+      <Divider />
+      <Row>
+        <Button
+          grow
+          needsNetwork
+          look="destructive"
+          size="small"
+          label={t('verification.reject')}
+          spokenLabel={`${t('verification.reject')}: ${businessName}`}
+          onPress={onReject}
+        />
+        <Button
+          grow
+          needsNetwork
+          size="small"
+          label={t('verification.approve')}
+          spokenLabel={`${t('verification.approve')}: ${businessName}`}
+          onPress={onApprove}
+        />
+      </Row>
+      {isViewing && (
+        <PhotoViewer
+          isConfidential
+          urls={[licenceImageUrl]}
+          title={`${businessName}\n${registrationNumber}`}
+          onClose={() => setIsViewing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  licence: { width: 88, height: 88, borderRadius: radius.tile },
+});

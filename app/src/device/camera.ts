@@ -1,3 +1,0 @@
-// SEAM
-export type Camera = object;
-export const camera: Camera = {};
