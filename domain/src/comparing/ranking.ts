@@ -59,5 +59,5 @@ export function bestToCompare(request: RequestTerms, offers: Offer[]): Offer[] {
     ...orderBy(ranked, figureOf, bestPriceFor(request)).slice(0, 1),
     ...ranked.filter((offer) => isEstimate(request, offer)).slice(0, 1),
   ];
-  return rankOffers(request, [...new Set([...leaders, ...ranked])].slice(0, COMPARED.atFirst));
+  return [...new Set([...leaders, ...ranked])].slice(0, COMPARED.atFirst);
 }

@@ -1,4 +1,155 @@
-// SEAM
-export function CompareScreen(): null {
-  return null;
+import { DEPOSIT_RATE_PCT } from '@naranhi/domain/comparing/apartmentCost';
+import { rentTies } from '@naranhi/domain/comparing/rentTies';
+import type { Offer } from '@naranhi/domain/offers/offer';
+import { isApartment } from '@naranhi/domain/requests/request';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DepositRate } from '../../components/compare/DepositRate';
+import { OfferFigures } from '../../components/compare/OfferFigures';
+import { ComparisonTable } from '../../components/compare/table/ComparisonTable';
+import { comparisonOf, differs } from '../../components/compare/wording/comparison';
+import { readingOf } from '../../components/compare/wording/reading';
+import { sharedSummary } from '../../components/compare/wording/sharedSummary';
+import { PushedHeader } from '../../components/ui/Headers';
+import { IconButton } from '../../components/ui/IconButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { SwitchRow } from '../../components/ui/Toggles';
+import { device } from '../../config/runtime';
+import { type Compared, useCompared } from '../../hooks/useCompared';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { SelectSheet } from './SelectSheet';
+
+export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
+  const words = useWords();
+  const title = words.t('compare.title');
+  const query = useCompared(route.params.requestId, route.params.offerIds);
+  const [ratePct, setRatePct] = useState(DEPOSIT_RATE_PCT.usual);
+  const { data } = query;
+
+  function share({ request, offers }: Compared): Promise<void> {
+    return device().sharing.share({
+      title,
+      message: sharedSummary(request, offers, words, ratePct),
+    });
+  }
+
+  const header = (
+    <PushedHeader title={title}>
+      {data && (
+        <IconButton
+          icon="share-variant-outline"
+          label={words.t('compare.share')}
+          onPress={() => share(data)}
+        />
+      )}
+    </PushedHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <Loaded query={query}>
+        {(compared) => <Comparison {...compared} ratePct={ratePct} onRateChange={setRatePct} />}
+      </Loaded>
+    </Screen>
+  );
 }
+
+interface ComparisonProps extends Compared {
+  ratePct: number;
+  onRateChange(ratePct: number): void;
+}
+
+function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const [differencesOnly, setDifferencesOnly] = useState(false);
+  const [explained, setExplained] = useState<Offer | null>(null);
+  // An id, so that the sheet follows the offer if it is withdrawn meanwhile.
+  const [selectingId, setSelectingId] = useState<string | null>(null);
+  const selecting = offers.find(({ id }) => id === selectingId);
+
+  const allRows = comparisonOf(request, offers, words, ratePct);
+  const rows = differencesOnly ? allRows.filter(differs) : allRows;
+
+  const above = (
+    <>
+      {isApartment(request) && request.aptFields.method === 'monthly' && (
+        <DepositRate ratePct={ratePct} ties={rentTies(request, offers)} onChange={onRateChange} />
+      )}
+      <Reading runs={readingOf(request, offers, words, ratePct)} />
+      <SwitchRow
+        label={t('compare.differencesOnly')}
+        isOn={differencesOnly}
+        onChange={setDifferencesOnly}
+      />
+    </>
+  );
+  const below = (
+    <Text step="caption" style={styles.footnote}>
+      {t(rows.length > 0 ? 'compare.tapForArithmetic' : 'compare.noDifferences')}
+    </Text>
+  );
+
+  return (
+    <>
+      <ComparisonTable
+        request={request}
+        offers={offers}
+        rows={rows}
+        above={above}
+        below={below}
+        onOpen={({ id }) => navigation.navigate('OfferDetail', { id })}
+        onExplain={setExplained}
+        onSelect={({ id }) => setSelectingId(id)}
+      />
+      {explained && (
+        <Sheet
+          title={t('compare.arithmetic')}
+          detail={words.alias(explained.alias)}
+          onClose={() => setExplained(null)}
+        >
+          <OfferFigures
+            request={request}
+            offererRole={explained.offererRole}
+            terms={explained}
+            viewer="owner"
+            ratePct={ratePct}
+          />
+        </Sheet>
+      )}
+      {selecting && (
+        <SelectSheet
+          request={request}
+          offer={selecting}
+          ratePct={ratePct}
+          onClose={() => setSelectingId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function Reading({ runs: [before, stressed, after] }: { runs: string[] }): ReactElement {
+  return (
+    <Notice icon="lightbulb-on-outline">
+      {before}
+      <Text step="small" color="heading" style={styles.stressed}>
+        {stressed}
+      </Text>
+      {after}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  stressed: { fontWeight: '800' },
+  footnote: { marginBottom: 20 },
+});

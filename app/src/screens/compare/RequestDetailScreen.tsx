@@ -1,4 +1,95 @@
-// SEAM
-export function RequestDetailScreen(): null {
-  return null;
+import { statusAt } from '@naranhi/domain/requests/lifeCycle';
+import { type ReactElement, useState } from 'react';
+
+import { CloseRequestDialog } from '../../components/requests/CloseRequestDialog';
+import { RequestFacts } from '../../components/requests/RequestFacts';
+import { PushedHeader } from '../../components/ui/Headers';
+import { IconButton } from '../../components/ui/IconButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
+import { useNow } from '../../hooks/useNow';
+import { useReceivedOffers } from '../../hooks/useReceivedOffers';
+import { useCloseRequest, useOwnRequest } from '../../hooks/useRequests';
+import { useTicks } from '../../hooks/useTicks';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { both } from '../../utils/loading';
+import { OfferList } from './OfferList';
+import { RequestActions } from './RequestActions';
+import { RequestMenu } from './RequestMenu';
+
+export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useWords();
+  const now = useNow();
+  const ownRequest = useOwnRequest(id);
+  const received = useReceivedOffers(id);
+  const closeRequest = useCloseRequest();
+  const { tickedIds, toggleTick } = useTicks(received.data ?? []);
+  const [overlay, setOverlay] = useState<'terms' | 'menu' | 'closing' | null>(null);
+  const dismiss = (): void => setOverlay(null);
+  const askToClose = (): void => setOverlay('closing');
+
+  const category = ownRequest.data?.category;
+  const isOpen = ownRequest.data && statusAt(ownRequest.data, now) === 'open';
+  const header = (
+    <PushedHeader title={category ? t(`market.categories.${category}`) : t('requestDetail.title')}>
+      {isOpen && received.data && (
+        <IconButton
+          icon="dots-vertical"
+          label={t('requestDetail.menu')}
+          onPress={() => setOverlay('menu')}
+        />
+      )}
+    </PushedHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <Loaded key={id} query={both(ownRequest, received)}>
+        {([request, offers]) => (
+          <>
+            <OfferList
+              request={request}
+              offers={offers}
+              isFromCache={!received.isFetchedAfterMount}
+              now={now}
+              tickedIds={tickedIds}
+              onTick={toggleTick}
+              onShowTerms={() => setOverlay('terms')}
+              onRefresh={both(ownRequest, received).refetch}
+            />
+            <RequestActions
+              request={request}
+              offers={offers}
+              tickedIds={tickedIds}
+              now={now}
+              onCloseRequest={askToClose}
+            />
+            {overlay === 'terms' && (
+              <Sheet title={t('requestDetail.allTerms')} onClose={dismiss}>
+                <RequestFacts request={request} />
+              </Sheet>
+            )}
+            {overlay === 'menu' && (
+              <RequestMenu
+                request={request}
+                now={now}
+                onCloseRequest={askToClose}
+                onClose={dismiss}
+              />
+            )}
+            {overlay === 'closing' && (
+              <CloseRequestDialog
+                offerCount={request.offerCount}
+                onConfirm={() => closeRequest(id)}
+                onClose={dismiss}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -5,8 +5,7 @@ import { MOVING_SERVICES } from '@naranhi/domain/offers/offer';
 
 import type { Words } from '../../../i18n/words';
 
-/** Everything that can be said of an offer, in the order in which it is shown. */
-export const FACT_NAMES = [
+const FIGURE_NAMES = [
   'youKeep',
   'youPay',
   'monthlyWorth',
@@ -15,6 +14,11 @@ export const FACT_NAMES = [
   'movingPrice',
   'contractTotal',
   'twoYearCost',
+] as const;
+
+/** Everything that can be said of an offer, in the order in which it is shown. */
+export const FACT_NAMES = [
+  ...FIGURE_NAMES,
   'price',
   'deposit',
   'rent',
@@ -38,6 +42,9 @@ export const FACT_NAMES = [
   'message',
 ] as const;
 export type FactName = (typeof FACT_NAMES)[number];
+
+/** What a recap of an offer holds. */
+export const MAIN_AMOUNTS: FactName[] = ['price', 'deposit', 'rent', 'commission', ...FIGURE_NAMES];
 
 /** One of an offer's terms, in words. */
 export interface Fact {

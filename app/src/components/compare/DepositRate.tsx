@@ -1,0 +1,65 @@
+import { DEPOSIT_RATE_PCT } from '@naranhi/domain/comparing/apartmentCost';
+import type { RentTie } from '@naranhi/domain/comparing/rentTies';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWords } from '../../i18n/words';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Divider, Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface Props {
+  ratePct: number;
+  ties: RentTie[];
+  onChange(ratePct: number): void;
+}
+
+/** The rate at which deposits count as rent, and the rates at which the order would change. */
+export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
+  const { t, alias } = useWords();
+  const { min, max, step } = DEPOSIT_RATE_PCT;
+  return (
+    <Card style={styles.card}>
+      <Row gap={4}>
+        <Stack grow gap={0}>
+          <Text step="strong">{t('compare.rate.label')}</Text>
+          <Text step="caption">{t('compare.rate.hint')}</Text>
+        </Stack>
+        <IconButton
+          icon="minus"
+          tone="soft"
+          label={t('compare.rate.lower')}
+          disabled={ratePct <= min}
+          onPress={() => onChange(ratePct - step)}
+        />
+        <Text aria-live="polite" step="subhead" align="center" style={styles.rate}>
+          {`${ratePct}%`}
+        </Text>
+        <IconButton
+          icon="plus"
+          tone="soft"
+          label={t('compare.rate.raise')}
+          disabled={ratePct >= max}
+          onPress={() => onChange(ratePct + step)}
+        />
+      </Row>
+      <Divider />
+      {ties.length === 0 && <Text step="caption">{t('compare.rate.noTie', { min, max })}</Text>}
+      {ties.map(({ ratePct: rate, betterBelow, betterAbove }) => (
+        <Text key={betterBelow.id + betterAbove.id} step="caption" color="secondary">
+          {t('compare.rate.tie', {
+            rate,
+            below: alias(betterBelow.alias),
+            above: alias(betterAbove.alias),
+          })}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, marginBottom: 4, padding: 12 },
+  rate: { minWidth: 56 },
+});

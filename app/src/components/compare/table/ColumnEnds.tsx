@@ -1,0 +1,69 @@
+import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
+import type { Offer } from '@naranhi/domain/offers/offer';
+import type { RequestTerms } from '@naranhi/domain/requests/request';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWords, type Words } from '../../../i18n/words';
+import { dotted } from '../../../utils/describeRequest';
+import { OfferStatusBadge } from '../../requests/StatusBadges';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { SenderAlias, SenderAvatar } from '../Sender';
+
+interface Props {
+  offer: Offer;
+  onPress(): void;
+}
+
+export function ColumnHead({
+  request,
+  offer,
+  onPress,
+}: Props & { request: RequestTerms }): ReactElement {
+  const words = useWords();
+  const { status, dealBand: band } = offer;
+  const caption = dotted(
+    kindOf(request, offer, words),
+    band > 0 && words.t('compare.deals', { band }),
+  );
+  return (
+    <Touchable onPress={onPress} style={styles.head}>
+      <SenderAvatar offer={offer} size={34} />
+      <SenderAlias offer={offer} step="strong" />
+      {status === 'sent' ? (
+        caption !== '' && <Text step="caption">{caption}</Text>
+      ) : (
+        <Row>
+          <OfferStatusBadge status={status} />
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+function kindOf(request: RequestTerms, offer: Offer, { t }: Words): string | undefined {
+  if (isEstimate(request, offer)) return t('compare.estimate');
+  if (request.category === 'apt_sell') return t('compare.bid');
+  if (offer.offererRole === 'consumer') return t('compare.direct');
+  return offer.carrier && t(`market.carriers.${offer.carrier}`);
+}
+
+/** A withdrawn offer's button still answers, so that the owner can be told why not. */
+export function SelectButton({ offer, onPress }: Props): ReactElement {
+  const { t, alias } = useWords();
+  return (
+    <Button
+      look={isStanding(offer) ? 'primary' : 'secondary'}
+      label={t('requestDetail.selecting.select')}
+      spokenLabel={t('requestDetail.selecting.selectAlias', { alias: alias(offer.alias) })}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: 2 },
+});

@@ -1,0 +1,114 @@
+import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
+import type { RequestTerms } from '@naranhi/domain/requests/request';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWords, type Words } from '../../../i18n/words';
+import { colors } from '../../../theme/colors';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import type { Cell } from '../wording/comparison';
+
+interface Props {
+  request: RequestTerms;
+  /** The row's, for a screen reader. */
+  label: string;
+  cell: Cell;
+  onExplain(offer: Cell['offer']): void;
+}
+
+export function TableCell({ request, label, cell, onExplain }: Props): ReactElement {
+  const words = useWords();
+  const { offer, fact, distanceKrw } = cell;
+  const text = fact?.text ?? words.t('common.none');
+  const isAmount = fact?.amountKrw !== undefined;
+  const isBest = distanceKrw === 0;
+  const standing = describeStanding(request, cell, words);
+  const spoken = [words.alias(offer.alias), label, text, standing, fact?.note]
+    .filter(Boolean)
+    .join(', ');
+
+  const content = (
+    <>
+      <Text
+        step={fact && !fact.isProse ? 'strong' : 'body'}
+        numberOfLines={isAmount ? 1 : MOST_LINES}
+        adjustsFontSizeToFit={isAmount}
+        style={[
+          !fact && styles.absent,
+          isBest && styles.best,
+          fact?.figure && styles.explained,
+          fact && !isStanding(offer) && styles.withdrawn,
+        ]}
+      >
+        {text}
+      </Text>
+      {standing !== undefined && (
+        <Row>
+          {isBest ? (
+            <Badge tone="success" label={standing} />
+          ) : (
+            <Text step="caption" color="secondary">
+              {standing}
+            </Text>
+          )}
+        </Row>
+      )}
+      {fact?.note !== undefined && (
+        <Text step="caption" color={fact.isWarning ? 'danger' : 'quiet'}>
+          {fact.note}
+        </Text>
+      )}
+    </>
+  );
+
+  return fact?.figure ? (
+    <Touchable
+      aria-label={spoken}
+      accessibilityHint={words.t('compare.arithmetic')}
+      onPress={() => onExplain(offer)}
+      style={styles.cell}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={spoken} style={styles.cell}>
+      {content}
+    </View>
+  );
+}
+
+/** A long message is read in full on its offer's own screen. */
+const MOST_LINES = 8;
+
+/** A word for the best value, or else the distance from it. */
+function describeStanding(
+  request: RequestTerms,
+  cell: Cell,
+  { t, won }: Words,
+): string | undefined {
+  const { offer, fact, distanceKrw } = cell;
+  if (distanceKrw === null) return undefined;
+  if (distanceKrw > 0) return `+${won(distanceKrw)}`;
+  if (distanceKrw < 0) return won(distanceKrw);
+  if (fact?.best === 'lowest') return t('compare.lowest');
+  return t(isEstimate(request, offer) ? 'compare.highestEstimate' : 'compare.highestBid');
+}
+
+const styles = StyleSheet.create({
+  cell: { justifyContent: 'flex-start', gap: 2 },
+  absent: { color: colors.quiet },
+  best: { color: colors.onSuccess },
+  explained: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: colors.outline,
+  },
+  withdrawn: {
+    color: colors.quiet,
+    textDecorationLine: 'line-through',
+    textDecorationStyle: 'solid',
+  },
+});

@@ -1,0 +1,43 @@
+import { GUTTER } from '../../../theme/shape';
+import { typeSteps } from '../../../theme/type';
+import type { ComparisonRow } from '../wording/comparison';
+
+export const COLUMN_GAP = 8;
+
+/** Room for an alias with its verified mark. */
+const NARROWEST = 100;
+/** The share of a column left showing at the screen's edge, to say that there is more. */
+const PEEK = 0.35;
+
+/**
+ * The columns share the screen where their longest amount fits. Otherwise they are made wide
+ * enough for it, and the table scrolls sideways.
+ */
+export function columnWidthFor(
+  rows: ComparisonRow[],
+  columnCount: number,
+  screen: { width: number; fontScale: number },
+): number {
+  const amountWidths = rows
+    .flatMap(({ cells }) => cells)
+    .map(({ fact }) => (fact?.amountKrw === undefined ? 0 : widthOf(fact.text)));
+  const needed = Math.max(NARROWEST, ...amountWidths) * screen.fontScale;
+
+  const shared = (screen.width - 2 * GUTTER + COLUMN_GAP) / columnCount - COLUMN_GAP;
+  if (shared >= needed) return Math.floor(shared);
+
+  const room = screen.width - GUTTER;
+  const wholeColumns = Math.max(1, Math.floor(room / (needed + COLUMN_GAP) - PEEK));
+  return Math.ceil(Math.max(needed, room / (wholeColumns + PEEK) - COLUMN_GAP));
+}
+
+/** An estimate, so that the table is drawn once and does not jump after being measured. */
+function widthOf(amount: string): number {
+  const ems = [...amount].reduce((sum, character) => sum + emsOf(character), 0);
+  return ems * typeSteps.strong.fontSize;
+}
+
+function emsOf(character: string): number {
+  if (/[, ]/.test(character)) return 0.3;
+  return /\w/.test(character) ? 0.6 : 1;
+}

@@ -1,0 +1,35 @@
+import { isStanding } from '@naranhi/domain/comparing/ranking';
+import type { Offer } from '@naranhi/domain/offers/offer';
+import type { RequestTerms } from '@naranhi/domain/requests/request';
+
+import type { Words } from '../../../i18n/words';
+import { describeRequest } from '../../../utils/describeRequest';
+import { labelOf, MAIN_AMOUNTS } from './fact';
+import { factsOf } from './offerFacts';
+import { readingOf } from './reading';
+
+/** Aliases and amounts only: nothing that a sender wrote, and no address or floor. */
+export function sharedSummary(
+  request: RequestTerms,
+  offers: Offer[],
+  words: Words,
+  ratePct: number,
+): string {
+  const paragraphOn = (offer: Offer): string => {
+    const facts = factsOf(request, offer, words, ratePct);
+    const lines = MAIN_AMOUNTS.flatMap((name) => {
+      const fact = facts[name];
+      if (!fact) return [];
+      const line = `${labelOf(name, words)}: ${fact.text}`;
+      return fact.note ? `${line} (${fact.note})` : line;
+    });
+    return [words.alias(offer.alias), ...lines].join('\n');
+  };
+
+  return [
+    describeRequest(request, words).title,
+    readingOf(request, offers, words, ratePct).join(''),
+    ...offers.filter(isStanding).map(paragraphOn),
+    words.t('compare.sharedFrom'),
+  ].join('\n\n');
+}

@@ -1,0 +1,28 @@
+import { bestToCompare, rankOffers } from '@naranhi/domain/comparing/ranking';
+import type { Offer } from '@naranhi/domain/offers/offer';
+import type { OwnRequest } from '@naranhi/domain/requests/request';
+import { useState } from 'react';
+
+import { both, type Loading } from '../utils/loading';
+import { useReceivedOffers } from './useReceivedOffers';
+import { useOwnRequest } from './useRequests';
+
+export interface Compared {
+  request: OwnRequest;
+  /** Best first. */
+  offers: Offer[];
+}
+
+/** The ticked offers, or else the best ones. They are chosen once, so no column comes or goes. */
+export function useCompared(requestId: string, tickedIds: string[]): Loading<Compared> {
+  const query = both(useOwnRequest(requestId), useReceivedOffers(requestId));
+  const [ids, setIds] = useState(tickedIds.length > 0 ? tickedIds : null);
+  if (!query.data) return { ...query, data: undefined };
+
+  const [request, received] = query.data;
+  const offers = ids
+    ? received.filter(({ id }) => ids.includes(id))
+    : bestToCompare(request, received);
+  if (!ids) setIds(offers.map(({ id }) => id));
+  return { ...query, data: { request, offers: rankOffers(request, offers) } };
+}
