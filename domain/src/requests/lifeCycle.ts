@@ -1,5 +1,5 @@
 import { Refusal } from '../api/refusal';
-import { DAY, type Instant, seoulDay } from '../common/time';
+import { DAY, type Day, type Instant, seoulDay } from '../common/time';
 import { isApartment, type RequestStatus, type RequestTerms } from './request';
 
 export const REQUEST_LIFETIME = 14 * DAY;
@@ -25,10 +25,22 @@ export function refusalToEdit(request: RequestState, now: Instant): Refusal | nu
   return refusalUnlessOpen(request, now) ?? (hasOffers ? new Refusal('request_has_offers') : null);
 }
 
+export function refusalToRepost(request: RequestState, now: Instant): Refusal | null {
+  return statusAt(request, now) === 'open' ? new Refusal('request_still_open') : null;
+}
+
+/** Neither an edit nor a repost changes what kind of request it is. */
+export function refusalOfNewCategory(before: RequestTerms, after: RequestTerms): Refusal | null {
+  return before.category === after.category ? null : Refusal.ofField('category', 'category_fixed');
+}
+
 export function refusalOfPastDate(terms: RequestTerms, now: Instant): Refusal | null {
   if (terms.category === 'phone') return null;
-  const [field, date] = isApartment(terms)
-    ? ['aptFields.moveInDate', terms.aptFields.moveInDate]
-    : ['serviceDate', terms.serviceDate];
-  return date < seoulDay(now) ? Refusal.ofField(field, 'date_in_past') : null;
+  return isApartment(terms)
+    ? refusalOfPastDay('aptFields.moveInDate', terms.aptFields.moveInDate, now)
+    : refusalOfPastDay('serviceDate', terms.serviceDate, now);
+}
+
+export function refusalOfPastDay(field: string, day: Day, now: Instant): Refusal | null {
+  return day < seoulDay(now) ? Refusal.ofField(field, 'date_in_past') : null;
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { enforce, Refusal } from '@naranhi/domain/api/refusal';
+import { enforce } from '@naranhi/domain/api/refusal';
 import { after } from '@naranhi/domain/common/time';
 import {
   type Allowance,
@@ -12,10 +13,11 @@ import {
 import { subjectOf } from '@naranhi/domain/notifications/notification';
 import { drawAlias, ownerWord, readAlias } from '@naranhi/domain/offers/alias';
 import {
+  refusalOfNewCategory,
   refusalOfPastDate,
   refusalToEdit,
+  refusalToRepost,
   REQUEST_LIFETIME,
-  statusAt,
 } from '@naranhi/domain/requests/lifeCycle';
 import { isApartment, type OwnRequest, type RequestInput } from '@naranhi/domain/requests/request';
 
@@ -74,10 +76,8 @@ export async function openRequest(
 
 /** Checks that the copy can follow the original, and invites those who were passed over. */
 async function followOn(work: Work, original: RequestRecord, copy: RequestRecord): Promise<void> {
-  if (statusAt(original, work.now) === 'open') throw new Refusal('request_still_open');
-  if (original.terms.category !== copy.terms.category) {
-    throw Refusal.ofField('category', 'category_fixed');
-  }
+  enforce(refusalToRepost(original, work.now));
+  enforce(refusalOfNewCategory(original.terms, copy.terms));
 
   const takesDirectOffers = isApartment(copy.terms) && copy.terms.directVisible;
   for (const { offererId, offererRole, status } of await work.offers.listOn(original.id)) {
@@ -101,16 +101,15 @@ export function editRequest(
     const request = ownedBy(owner, await work.requests.lock(id));
     enforce(refusalToEdit(request, work.now));
     enforce(refusalOfPastDate(terms, work.now));
-    if (terms.category !== request.terms.category) {
-      throw Refusal.ofField('category', 'category_fixed');
-    }
+    enforce(refusalOfNewCategory(request.terms, terms));
     if (autoRepost && !request.autoRepost) {
       enforce(refusalToAutoRepost(await allowanceOf(work, owner)));
     }
 
     // A buyer who now wants to rent keeps the number, and becomes a tenant.
     const ownerAlias = `${ownerWord(terms)} #${readAlias(request.ownerAlias).number}`;
-    const version = request.version + 1;
+    // Saving the same terms again must not turn away an offer that is being written.
+    const version = request.version + (isDeepStrictEqual(terms, request.terms) ? 0 : 1);
     await work.requests.save({ ...request, terms, autoRepost, ownerAlias, version });
     return readOwnRequest(work, id);
   });
