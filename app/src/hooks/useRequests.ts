@@ -1,9 +1,9 @@
 import type { Instant } from '@naranhi/domain/common/time';
 import { statusAt } from '@naranhi/domain/requests/lifeCycle';
 import type { OwnRequest } from '@naranhi/domain/requests/request';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE } from '../api/cache';
+import { MINE, queryClient } from '../api/cache';
 import {
   closeRequest,
   editRequest,
@@ -42,18 +42,31 @@ export function useRequestsByState(now: Instant): Loading<RequestsByState> {
   };
 }
 
+const keyOf = (id: string): QueryKey => [MINE, 'request', id];
+
 export function useOwnRequest(id: string): UseQueryResult<OwnRequest> {
-  return useQuery({ queryKey: [MINE, 'request', id], queryFn: () => fetchOwnRequest(id) });
+  return useQuery({ queryKey: keyOf(id), queryFn: () => fetchOwnRequest(id) });
 }
 
 export function usePostRequest(): typeof postRequest {
-  return useChange(postRequest);
+  return useRequestChange(postRequest);
 }
 
 export function useEditRequest(): typeof editRequest {
-  return useChange(editRequest);
+  return useRequestChange(editRequest);
 }
 
 export function useCloseRequest(): typeof closeRequest {
-  return useChange(closeRequest);
+  return useRequestChange(closeRequest);
+}
+
+/** Caches the reply, so that the next screen opens on the request as it now is. */
+function useRequestChange<Args extends unknown[]>(
+  change: (...args: Args) => Promise<OwnRequest>,
+): (...args: Args) => Promise<OwnRequest> {
+  return useChange(async (...args: Args) => {
+    const request = await change(...args);
+    queryClient.setQueryData(keyOf(request.id), request);
+    return request;
+  });
 }

@@ -4,6 +4,11 @@ export const requests = strings({
   en: {
     titles: { new: 'New request', edit: 'Edit request', repost: 'Repost request' },
     category: 'What do you need?',
+    steps: {
+      post: { title: 'Post your terms', detail: 'You appear under an alias, not your name.' },
+      compare: { title: 'Compare the offers', detail: 'See prices and conditions side by side.' },
+      select: { title: 'Select one', detail: 'Only then do the two of you share contacts.' },
+    },
     sections: {
       place: 'Place',
       region: 'Region',
@@ -12,7 +17,7 @@ export const requests = strings({
       moveIn: 'Move-in',
       device: 'Device',
       plan: 'Plan',
-      service: 'What you need',
+      service: 'Details',
       notes: 'Anything else',
     },
 
@@ -29,7 +34,7 @@ export const requests = strings({
     usualArea: '{{area}} m², about {{pyeong}}평',
     areaInPyeong:
       'Enter the exclusive area in m². 평 usually counts shared space too: a 34평 flat is about 84 m².',
-    mayBePyeong: '{{pyeong}} m² is a small flat. If you mean {{pyeong}}평, choose {{area}} m².',
+    mayBePyeong: '{{typed}} m² is a small flat. If you mean {{typed}}평, choose a size above.',
     floor: 'Floor',
     floorNumber: '{{floor}}',
     method: 'Transaction method',
@@ -82,15 +87,15 @@ export const requests = strings({
 
     preview: 'Preview',
     previewTitle: 'What others will see',
-    previewDetail: 'Your request stays open for {{span}}.',
     previewPrivacy:
-      'You appear under an alias. Only the sender that you select sees your name and number.',
+      'You appear as “{{alias}}” with a random number. Only the sender that you select sees your name and phone.',
     keepEditing: 'Keep editing',
     post: 'Post request',
     posted: 'Your request is posted.',
     save: 'Save changes',
     saved: 'Your changes are saved.',
     editNotice: 'You can change a request until its first offer arrives.',
+    repostInstead: 'Repost with these changes',
     repostNotice: 'This posts a new request. The earlier offers are not copied.',
     draft: {
       restored: 'Continuing your draft',
@@ -103,6 +108,11 @@ export const requests = strings({
   ko: {
     titles: { new: '새 요청', edit: '요청 수정', repost: '다시 올리기' },
     category: '어떤 제안이 필요하세요?',
+    steps: {
+      post: { title: '조건을 올려요', detail: '이름 대신 별칭으로 표시돼요.' },
+      compare: { title: '제안을 비교해요', detail: '가격과 조건을 나란히 놓고 볼 수 있어요.' },
+      select: { title: '하나를 선택해요', detail: '선택한 상대와만 연락처를 주고받아요.' },
+    },
     sections: {
       place: '위치',
       region: '희망 지역',
@@ -111,7 +121,7 @@ export const requests = strings({
       moveIn: '입주 조건',
       device: '기기',
       plan: '가입 조건',
-      service: '필요한 서비스',
+      service: '요청 내용',
       notes: '추가 정보',
     },
 
@@ -128,7 +138,7 @@ export const requests = strings({
     usualArea: '{{area}}㎡ (약 {{pyeong}}평)',
     areaInPyeong:
       '전용면적을 ㎡로 입력해 주세요. 평형은 보통 공급면적이라, 34평형은 전용 약 84㎡예요.',
-    mayBePyeong: '전용 {{pyeong}}㎡가 맞나요? {{pyeong}}평형이라면 {{area}}㎡를 골라 주세요.',
+    mayBePyeong: '전용 {{typed}}㎡가 맞나요? {{typed}}평형이라면 위에서 면적을 골라 주세요.',
     floor: '층수',
     floorNumber: '{{floor}}층',
     method: '거래 방식',
@@ -181,14 +191,15 @@ export const requests = strings({
 
     preview: '미리보기',
     previewTitle: '이렇게 보여요',
-    previewDetail: '요청은 {{span}} 동안 공개돼요.',
-    previewPrivacy: '별칭으로 표시돼요. 이름과 연락처는 내가 선택한 상대에게만 공개돼요.',
+    previewPrivacy:
+      '‘{{alias}}’ 뒤에 임의의 번호가 붙은 별칭으로 표시돼요. 이름과 연락처는 내가 선택한 상대에게만 공개돼요.',
     keepEditing: '계속 작성하기',
     post: '요청 등록',
     posted: '요청을 올렸어요.',
     save: '수정 완료',
     saved: '요청을 수정했어요.',
     editNotice: '첫 제안이 오기 전까지만 수정할 수 있어요.',
+    repostInstead: '수정한 내용으로 다시 올리기',
     repostNotice: '새 요청으로 올라가요. 이전에 받은 제안은 옮겨지지 않아요.',
     draft: {
       restored: '작성하던 내용을 불러왔어요',

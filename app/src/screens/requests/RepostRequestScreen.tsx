@@ -1,4 +1,41 @@
-// SEAM
-export function RepostRequestScreen(): null {
-  return null;
+import { refusalToRepost } from '@naranhi/domain/requests/lifeCycle';
+import type { ReactElement } from 'react';
+
+import { PushedHeader } from '../../components/ui/Headers';
+import { Loaded } from '../../components/ui/Loaded';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { useNow } from '../../hooks/useNow';
+import { useOwnRequest } from '../../hooks/useRequests';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { valuesOf } from '../../utils/requestValues';
+import { SlotsBadge } from '../membership/SlotsBadge';
+import { PostingForm } from './PostingForm';
+
+export function RepostRequestScreen({ route }: ScreenProps<'RepostRequest'>): ReactElement {
+  const { t } = useWords();
+  const now = useNow();
+
+  return (
+    <Screen
+      header={
+        <PushedHeader title={t('requests.titles.repost')}>
+          <SlotsBadge />
+        </PushedHeader>
+      }
+    >
+      <Loaded query={useOwnRequest(route.params.id)}>
+        {(original) => (
+          <PostingForm
+            category={original.category}
+            initial={valuesOf(original)}
+            intro={<Notice>{t('requests.repostNotice')}</Notice>}
+            repostOf={original.id}
+            blockedBy={refusalToRepost(original, now)}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import type { Refusal } from '@naranhi/domain/api/refusal';
+import { type RequestTerms, requestTerms } from '@naranhi/domain/requests/request';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { Form } from '../../components/form/Form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { CategorySections } from '../../components/requests/form/CategorySections';
+import { DraftBar } from '../../components/requests/form/DraftBar';
+import { PreviewSheet } from '../../components/requests/form/PreviewSheet';
+import { Button } from '../../components/ui/Button';
+import type { RequestForm } from '../../hooks/useRequestForm';
+import { useWords } from '../../i18n/words';
+import { type RequestValues, termsFrom } from '../../utils/requestValues';
+import { AutoRepostSection } from './AutoRepostSection';
+
+interface Props {
+  form: RequestForm;
+  /** Stands above the fields. */
+  intro: ReactNode;
+  sendLabel: string;
+  blockedBy?: Refusal | null;
+  /** A button for what can be done while sending is blocked. */
+  alternative?: ReactNode;
+}
+
+/** What posting, editing and reposting share. */
+export function RequestFormBody(props: Props): ReactElement {
+  const { form, sendLabel, blockedBy } = props;
+  const { t } = useWords();
+  const [previewed, setPreviewed] = useState<RequestTerms | null>(null);
+
+  const preview = (values: RequestValues): void =>
+    setPreviewed(requestTerms.parse(termsFrom(form.category, values)));
+
+  return (
+    <Form
+      form={form}
+      footer={
+        <>
+          <SubmitButton form={form} label={sendLabel} blockedBy={blockedBy} />
+          {blockedBy && props.alternative}
+        </>
+      }
+    >
+      {props.intro}
+      {form.isRestored && <DraftBar onDiscard={form.discardDraft} />}
+      <CategorySections form={form} />
+      <AutoRepostSection form={form} />
+      <Button
+        look="outlined"
+        size="pill"
+        icon="eye-outline"
+        label={t('requests.preview')}
+        disabled={Boolean(blockedBy)}
+        onPress={() => form.whenValid(preview)}
+      />
+      {previewed && (
+        <PreviewSheet
+          request={previewed}
+          sendLabel={sendLabel}
+          onSend={form.submit}
+          onClose={() => setPreviewed(null)}
+        />
+      )}
+    </Form>
+  );
+}
