@@ -1,15 +1,19 @@
+import { z } from 'zod';
+
 import { Refusal } from '../api/refusal';
 import type { Instant } from '../common/time';
 import type { Settings } from '../settings/settings';
+import { requestsToEnd } from './slots';
 
 export const TIERS = ['free', 'plus'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export interface Allowance {
+export const allowance = z.object({
   /** Null for no cap. */
-  openRequestLimit: number | null;
-  autoRepost: boolean;
-}
+  openRequestLimit: z.int().nullable(),
+  autoRepost: z.boolean(),
+});
+export type Allowance = z.output<typeof allowance>;
 
 /** What each tier allows. Comparing, brokerage and safety are the same for all. */
 export function allowances(settings: Settings): Record<Tier, Allowance> {
@@ -25,7 +29,7 @@ export function tierAt(plusUntil: Instant | null, now: Instant): Tier {
 }
 
 export function refusalToTakeSlot(allowance: Allowance, slotsInUse: number): Refusal | null {
-  const isFull = allowance.openRequestLimit !== null && slotsInUse >= allowance.openRequestLimit;
+  const isFull = requestsToEnd({ used: slotsInUse, limit: allowance.openRequestLimit }) > 0;
   return isFull ? new Refusal('request_limit') : null;
 }
 

@@ -1,4 +1,7 @@
-// SEAM
 import type { Work } from '../work';
 
-export async function leaveMembership(_work: Work, _userId: string): Promise<void> {}
+/** Forgets a locked user's requests for Plus and their history. */
+export async function leaveMembership(work: Work, userId: string): Promise<void> {
+  await work.memberships.removeAllOf(userId);
+  work.announce({ role: 'staff' }, 'mine:changed', {});
+}

@@ -13,6 +13,8 @@ export interface SettingChange {
 export interface SettingsRepository {
   read(): Promise<Settings>;
   record(change: SettingChange): Promise<void>;
+  /** Oldest first. */
+  listChanges(): Promise<SettingChange[]>;
 }
 
 export function settingsRepository(db: Connection): SettingsRepository {
@@ -31,5 +33,8 @@ export function settingsRepository(db: Connection): SettingsRepository {
         INSERT INTO setting_changes (name, value, changed_at)
         VALUES (${name}, ${value}, ${changedAt})`);
     },
+
+    listChanges: () =>
+      db.all(sql`SELECT name, value, changed_at AS "changedAt" FROM setting_changes ORDER BY id`),
   };
 }
