@@ -3,6 +3,7 @@ import { strings } from '../strings';
 export const membership = strings({
   en: {
     title: 'Membership',
+    named: { free: 'Free membership', plus: 'Plus membership' },
     yourPlan: 'Your plan',
     current: 'Current',
     seePlus: 'See Plus',
@@ -58,7 +59,6 @@ export const membership = strings({
     },
     history: {
       title: 'History',
-      empty: 'Changes to your membership will be listed here.',
       kinds: {
         requested: 'Plus requested',
         withdrawn: 'Request withdrawn',
@@ -90,6 +90,7 @@ export const membership = strings({
   },
   ko: {
     title: '멤버십',
+    named: { free: '무료 멤버십', plus: '플러스 멤버십' },
     yourPlan: '내 멤버십',
     current: '이용 중',
     seePlus: '플러스 보기',
@@ -142,7 +143,6 @@ export const membership = strings({
     },
     history: {
       title: '이용 내역',
-      empty: '멤버십이 바뀌면 여기에 기록돼요.',
       kinds: {
         requested: '플러스 신청',
         withdrawn: '신청 취소',

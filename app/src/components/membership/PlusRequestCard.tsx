@@ -1,0 +1,71 @@
+import { type Instant, seoulDay } from '@naranhi/domain/common/time';
+import type { QueuedPlusRequest } from '@naranhi/domain/membership/membership';
+import type { ReactElement } from 'react';
+
+import { useWords } from '../../i18n/words';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconDisc } from '../ui/Icon';
+import { Divider, Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface Props {
+  request: QueuedPlusRequest;
+  now: Instant;
+  onGrant(): void;
+  onDecline(): void;
+}
+
+export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): ReactElement {
+  const words = useWords();
+  const { t, day, ago } = words;
+  const { plusUntil } = request;
+  const alias = words.alias(request.alias);
+  return (
+    <Card>
+      <Row gap={12}>
+        <IconDisc tile name={plusUntil ? 'autorenew' : 'crown-outline'} size={48} tone="notice" />
+        <Stack grow gap={1}>
+          <Text step="cardTitle">{alias}</Text>
+          <Text step="strong" color="accentText">
+            {t('membership.queue.asksFor', { term: t('common.months', { count: request.months }) })}
+          </Text>
+        </Stack>
+        <Text step="caption">{ago(request.createdAt, now)}</Text>
+      </Row>
+      <Row wrap>
+        {plusUntil ? (
+          <Badge
+            tone="waiting"
+            label={t('membership.queue.plusUntil', { date: day(seoulDay(plusUntil)) })}
+          />
+        ) : (
+          <Badge tone="ended" label={t('market.tiers.free')} />
+        )}
+        <Badge label={t('membership.queue.openRequests', { count: request.openRequestCount })} />
+        <Badge label={t('membership.queue.joined', { date: day(seoulDay(request.joinedAt)) })} />
+      </Row>
+      <Divider />
+      <Row>
+        <Button
+          grow
+          needsNetwork
+          look="secondary"
+          size="small"
+          label={t('membership.queue.decline')}
+          spokenLabel={`${t('membership.queue.decline')}: ${alias}`}
+          onPress={onDecline}
+        />
+        <Button
+          grow
+          needsNetwork
+          size="small"
+          label={t('membership.queue.grant')}
+          spokenLabel={`${t('membership.queue.grant')}: ${alias}`}
+          onPress={onGrant}
+        />
+      </Row>
+    </Card>
+  );
+}
