@@ -23,6 +23,9 @@ export const MOVING_SERVICES = [
   'insurance',
 ] as const;
 
+export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+export type MovingService = (typeof MOVING_SERVICES)[number];
+
 const months = z.int().min(1).max(48);
 const monthlyFee = z.int().min(0).max(10_000_000);
 const feeForMonths = z.object({ feeKrw: monthlyFee, months });
@@ -55,6 +58,13 @@ const offerTerms = z.object({
   includes: z.array(z.enum(MOVING_SERVICES)).max(MOVING_SERVICES.length).optional(),
 });
 export type OfferTerms = z.output<typeof offerTerms>;
+
+/** The three terms that a phone's or internet's total is made of. */
+export const contractTerms = z.object({
+  priceKrw: won,
+  monthlyFeeKrw: monthlyFee,
+  contractMonths: months,
+});
 
 export const offerInput = offerTerms.extend({
   /** The version of the request that the sender was reading. */

@@ -15,5 +15,6 @@ export const offerRefusals = {
   request_changed: stale('The request was edited while you wrote. Check its new terms.'),
 
   over_commission_cap: invalid('Commission is capped at {{cap}}%.'),
+  listed_twice: invalid('This is listed twice.'),
   too_many_decimals: invalid('Use at most two decimal places.'),
 };

@@ -1,6 +1,6 @@
-import type { Role } from '../accounts/roles';
+import type { MarketRole, Role } from '../accounts/roles';
 import { type FieldReasons, reason, Refusal } from '../api/refusal';
-import { type Instant, seoulDay } from '../common/time';
+import { type Day, type Instant, seoulDay } from '../common/time';
 import { carriersOpenTo } from '../requests/phone';
 import { isApartment, type RequestTerms } from '../requests/request';
 import type { Settings } from '../settings/settings';
@@ -36,17 +36,25 @@ function hasContract({ category }: RequestTerms): boolean {
 }
 
 export interface OfferContext {
-  role: Role;
+  role: MarketRole;
   request: RequestTerms;
   settings: Settings;
   now: Instant;
 }
 
-/** The rules that depend on who answers what. The terms may be half filled in, as on a form. */
-export function refusalOfTerms(terms: Partial<OfferTerms>, context: OfferContext): Refusal | null {
+/** Terms that may be half filled in, as on a form. */
+export interface TypedTerms extends Partial<
+  Omit<OfferTerms, 'proposedFlat' | 'requiredPlan' | 'addOns'>
+> {
+  proposedFlat?: Partial<OfferTerms['proposedFlat']>;
+  requiredPlan?: Partial<OfferTerms['requiredPlan']>;
+  addOns?: Partial<OfferTerms['addOns']>;
+}
+
+/** The rules that depend on who answers what. */
+export function refusalOfTerms(terms: TypedTerms, context: OfferContext): Refusal | null {
   const { role, request, settings } = context;
-  const today = seoulDay(context.now);
-  const reasons: FieldReasons = {};
+  const reasons = reasonsAgainstDates(terms, seoulDay(context.now));
 
   if (terms.priceKrw === 0 && !hasContract(request)) {
     reasons.priceKrw = reason('too_low', { min: 1 });
@@ -61,9 +69,9 @@ export function refusalOfTerms(terms: Partial<OfferTerms>, context: OfferContext
     const fits = carriersOpenTo(request.phoneFields).includes(terms.carrier);
     if (!fits) reasons.carrier = reason('carrier_does_not_fit');
   }
-  terms.visitTimes?.forEach(({ date }, index) => {
-    if (date < today) reasons[`visitTimes.${index}.date`] = reason('date_in_past');
-  });
+  if (terms.includes && new Set(terms.includes).size < terms.includes.length) {
+    reasons.includes = reason('listed_twice');
+  }
 
   for (const [field, need] of Object.entries(fieldsFor(role, request))) {
     const isGiven = terms[field as OfferField] !== undefined;
@@ -71,6 +79,22 @@ export function refusalOfTerms(terms: Partial<OfferTerms>, context: OfferContext
     if (!need && isGiven) reasons[field] = reason('not_applicable');
   }
   return Refusal.ofFields(reasons);
+}
+
+function reasonsAgainstDates(
+  { visitTimes = [], proposedFlat }: TypedTerms,
+  today: Day,
+): FieldReasons {
+  const reasons: FieldReasons = {};
+  visitTimes.forEach(({ date, time }, index) => {
+    const firstIndex = visitTimes.findIndex((visit) => visit.date === date && visit.time === time);
+    if (firstIndex < index) reasons[`visitTimes.${index}.date`] = reason('listed_twice');
+    if (date < today) reasons[`visitTimes.${index}.date`] = reason('date_in_past');
+  });
+  if (proposedFlat?.availableDate && proposedFlat.availableDate < today) {
+    reasons['proposedFlat.availableDate'] = reason('date_in_past');
+  }
+  return reasons;
 }
 
 export function contractTotal(priceKrw: number, monthlyFeeKrw: number, months: number): number {

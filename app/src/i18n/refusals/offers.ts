@@ -13,5 +13,6 @@ export const offers: Record<keyof typeof offerRefusals, string> = {
   offer_withdrawn: '철회된 제안이에요.',
   request_changed: '작성하는 동안 요청이 수정됐어요. 바뀐 조건을 확인해 주세요.',
   over_commission_cap: '중개보수는 {{cap}}%까지 입력할 수 있어요.',
+  listed_twice: '같은 내용이 두 번 들어 있어요.',
   too_many_decimals: '소수 둘째 자리까지 입력할 수 있어요.',
 };
