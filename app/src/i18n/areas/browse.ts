@@ -37,7 +37,7 @@ export const browse = strings({
     reset: 'Reset',
     apply: 'Show requests',
 
-    posted: 'Posted: {{when}}',
+    request: 'Request',
     sealed: 'Offers are sealed: only the owner reads them. Names and phones appear on selection.',
     report: 'Report this request',
     myOffer: 'My offer',
@@ -76,7 +76,7 @@ export const browse = strings({
     reset: '초기화',
     apply: '요청 보기',
 
-    posted: '{{when}} 등록',
+    request: '요청 상세',
     sealed: '제안 내용은 요청한 사람만 볼 수 있어요. 이름과 연락처는 선택된 뒤에 공개돼요.',
     report: '이 요청 신고',
     myOffer: '내 제안',

@@ -1,0 +1,44 @@
+import { isEstimate } from '@naranhi/domain/comparing/ranking';
+import { fieldsFor } from '@naranhi/domain/offers/terms';
+import { isApartment } from '@naranhi/domain/requests/request';
+import type { ReactElement } from 'react';
+
+import { useWords } from '../../i18n/words';
+import { FormSection } from '../form/Form';
+import { MoneyField } from '../form/MoneyField';
+import { TextField } from '../form/TextField';
+import { ContractFields } from './ContractFields';
+import type { OfferPartProps } from './offerValues';
+
+export function PriceSection({ form, context }: OfferPartProps): ReactElement {
+  const { role, request, settings } = context;
+  const { t } = useWords();
+  const asked = fieldsFor(role, request);
+  const pricedThing = isApartment(request) ? request.aptFields.method : request.category;
+  const priceKind = isEstimate(request, { offererRole: role }) ? 'estimate' : request.category;
+
+  return (
+    <FormSection title={t('offers.terms')}>
+      <MoneyField
+        form={form}
+        name="priceKrw"
+        label={t(`offers.prices.${pricedThing}`)}
+        help={t(`offers.priceHelp.${priceKind}`)}
+      />
+      {asked.monthlyRentKrw && (
+        <MoneyField form={form} name="monthlyRentKrw" label={t('offers.monthlyRent')} />
+      )}
+      {asked.commissionPct && (
+        <TextField
+          form={form}
+          name="commissionPct"
+          label={t('offers.commission')}
+          help={t('offers.commissionHelp', { cap: settings.commissionCapPct })}
+          inputMode="decimal"
+          unit="%"
+        />
+      )}
+      {asked.contractMonths && <ContractFields form={form} />}
+    </FormSection>
+  );
+}

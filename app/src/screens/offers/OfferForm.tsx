@@ -1,0 +1,88 @@
+import type { Actor } from '@naranhi/domain/accounts/account';
+import type { MarketRole } from '@naranhi/domain/accounts/roles';
+import { refusalToOffer } from '@naranhi/domain/offers/eligibility';
+import { offerInput, type OfferTerms } from '@naranhi/domain/offers/offer';
+import { refusalOfTerms } from '@naranhi/domain/offers/terms';
+import type { ListedRequest } from '@naranhi/domain/requests/request';
+import type { Settings } from '@naranhi/domain/settings/settings';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Form } from '../../components/form/Form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { FiguresPreview } from '../../components/offers/FiguresPreview';
+import { OfferSections } from '../../components/offers/OfferSections';
+import { inputOf, valuesOf } from '../../components/offers/offerValues';
+import { RequestBar } from '../../components/offers/RequestBar';
+import { Button } from '../../components/ui/Button';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useNow } from '../../hooks/useNow';
+import { useSendOffer } from '../../hooks/useOffers';
+import { useWords } from '../../i18n/words';
+
+interface Props {
+  sender: Actor & { role: MarketRole };
+  request: ListedRequest;
+  settings: Settings;
+  startingTerms?: OfferTerms;
+}
+
+export function OfferForm({ sender, request, settings, startingTerms }: Props): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const now = useNow();
+  const sendOffer = useSendOffer();
+  const context = { role: sender.role, request, settings, now };
+  const blockedBy = refusalToOffer(sender, request, now);
+  const { myOffer } = request;
+
+  const form = useEntryForm({
+    initial: valuesOf(startingTerms ?? {}, request.version),
+    draftKey: `offer:${request.id}`,
+    schema: offerInput,
+    toInput: (values) => inputOf(values, context),
+    check: (values) => refusalOfTerms(inputOf(values, context), context),
+    async send(input, idempotencyKey) {
+      const offer = await sendOffer(request.id, input, idempotencyKey);
+      if (navigation.isFocused()) showOffer(offer.id);
+    },
+  });
+
+  // Takes this form's place, and a replaced offer's too, so that Back leads to neither.
+  function showOffer(id: string): void {
+    navigation.dispatch(StackActions.popTo('OfferDetail', { id }));
+  }
+
+  const footer = (
+    <>
+      <SubmitButton
+        form={form}
+        icon="send-outline"
+        label={t('offers.send')}
+        blockedBy={blockedBy}
+      />
+      {blockedBy?.code === 'verification_rejected' && (
+        <Button
+          look="secondary"
+          label={t('offers.applyAgain')}
+          onPress={() => navigation.navigate('Verification')}
+        />
+      )}
+      {myOffer && (
+        <Button
+          look="secondary"
+          label={t('offers.viewMine')}
+          onPress={() => showOffer(myOffer.id)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Form form={form} footer={footer}>
+      <RequestBar form={form} request={request} />
+      <OfferSections form={form} context={context} />
+      <FiguresPreview form={form} context={context} />
+    </Form>
+  );
+}
