@@ -83,7 +83,7 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => draft.save(values) }),
-    [form, draft],
+    [form, draft, anchors],
   );
 
   function showReasons(reasons: FieldReasons): void {

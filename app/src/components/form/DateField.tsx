@@ -64,7 +64,7 @@ export function DateField<Values extends FieldValues>(props: Props<Values>): Rea
       {isPicking && (
         <DatePicker
           title={label}
-          value={day || today}
+          value={earliest && earliest > (day || today) ? earliest : day || today}
           earliest={earliest}
           latest={latest}
           onPick={pick}
