@@ -1,1 +1,1 @@
-export const COMMUNITY_NOTICES = [] as const;
+export const COMMUNITY_NOTICES = ['post_commented'] as const;

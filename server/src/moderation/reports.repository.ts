@@ -1,8 +1,60 @@
-// SEAM
+import type { Instant } from '@naranhi/domain/common/time';
+import type { Report } from '@naranhi/domain/moderation/report';
+import sql, { type Sql } from 'sql-template-tag';
+
 import type { Connection } from '../database/connection';
 
-export type ReportsRepository = object;
+export interface Resolution {
+  outcome: 'upheld' | 'dismissed';
+  moderatorId: string;
+  resolvedAt: Instant;
+}
 
-export function reportsRepository(_db: Connection): ReportsRepository {
-  return {};
+/** Reports change only while their target is locked, and go when it is removed. */
+export interface ReportsRepository {
+  /** False if this reporter has reported the target before. */
+  add(report: Report, reporterId: string): Promise<boolean>;
+  find(id: string): Promise<Report | undefined>;
+  /** One for each open report, oldest first. */
+  openReasons(targetId: string): Promise<string[]>;
+  /** Gives the number of reports that were open. */
+  resolveOpen(targetId: string, resolution: Resolution): Promise<number>;
+}
+
+export function openReasonsOn(targetId: string | Sql): Sql {
+  return sql`ARRAY(
+    SELECT reason FROM reports WHERE target_id = ${targetId} AND status = 'open'
+    ORDER BY reports.created_at, reports.id
+  )`;
+}
+
+export function reportsRepository(db: Connection): ReportsRepository {
+  return {
+    async add({ id, targetType, targetId, reason, status, createdAt }, reporterId) {
+      const added = await db.run(sql`
+        INSERT INTO reports (id, target_type, target_id, reporter_id, reason, status, created_at)
+        VALUES (${id}, ${targetType}, ${targetId}, ${reporterId}, ${reason}, ${status}, ${createdAt})
+        ON CONFLICT DO NOTHING`);
+      return added > 0;
+    },
+
+    find: (id) =>
+      db.first(sql`
+        SELECT id, target_type AS "targetType", target_id AS "targetId", reason, status,
+          created_at AS "createdAt"
+        FROM reports WHERE id = ${id}`),
+
+    async openReasons(targetId) {
+      const { reasons } = await db.one<{ reasons: string[] }>(
+        sql`SELECT ${openReasonsOn(targetId)} AS reasons`,
+      );
+      return reasons;
+    },
+
+    resolveOpen: (targetId, { outcome, moderatorId, resolvedAt }) =>
+      db.run(sql`
+        UPDATE reports SET status = 'resolved', outcome = ${outcome}, moderator_id = ${moderatorId},
+          resolved_at = ${resolvedAt}
+        WHERE target_id = ${targetId} AND status = 'open'`),
+  };
 }

@@ -1,0 +1,66 @@
+import { found, Refusal } from '@naranhi/domain/api/refusal';
+import { isWriting, type Report, type TargetWithReason } from '@naranhi/domain/moderation/report';
+import { REPORTS_TO_HIDE, tallyReasons } from '@naranhi/domain/moderation/rules';
+import { refusalToSee } from '@naranhi/domain/offers/eligibility';
+
+import { lockActor } from '../accounts/actor';
+import type { User } from '../accounts/users.repository';
+import { type Attempt, createOnce } from '../attempts/attempts.actions';
+import { type LockedWriting, lockWriting } from '../community/access';
+import type { Core } from '../dependencies';
+import { lockOffer } from '../offers/withdrawal.actions';
+import { transact, type Work } from '../work';
+import { hideForReview } from './hiding.actions';
+import { refreshQueue } from './queue.actions';
+
+export function fileReport(
+  core: Core,
+  caller: User,
+  input: TargetWithReason,
+  attempt?: Attempt,
+): Promise<Report> {
+  return transact(core, async (work) => {
+    const reporter = await lockActor(work, caller);
+    const id = await createOnce(work, attempt, async (id) => {
+      const report: Report = { id, status: 'open', createdAt: work.now, ...input };
+      if (isWriting(report)) {
+        const locked = await lockWriting(work, reporter, report);
+        await addReport(work, report, { reporter, authorId: locked.writing.authorId });
+        await hideIfMuchReported(work, locked);
+      } else {
+        const authorId = await lockOnMarket(work, reporter, report);
+        await addReport(work, report, { reporter, authorId });
+      }
+    });
+    return found(await work.reports.find(id));
+  });
+}
+
+/** Locks an offer or a request that the reporter may see, and gives the id of its author. */
+async function lockOnMarket(work: Work, reporter: User, report: Report): Promise<string> {
+  if (report.targetType === 'offer') {
+    const { offer, request } = await lockOffer(work, report.targetId);
+    if ([offer.offererId, request.ownerId].includes(reporter.id)) return offer.offererId;
+  } else {
+    const { ownerId, terms } = found(await work.requests.lock(report.targetId));
+    if (ownerId === reporter.id || !refusalToSee(reporter, terms)) return ownerId;
+  }
+  throw new Refusal('not_found');
+}
+
+async function addReport(
+  work: Work,
+  report: Report,
+  { reporter, authorId }: { reporter: User; authorId: string },
+): Promise<void> {
+  if (authorId === reporter.id) throw new Refusal('cannot_report_own');
+  if (!(await work.reports.add(report, reporter.id))) throw new Refusal('already_reported');
+  refreshQueue(work);
+}
+
+async function hideIfMuchReported(work: Work, locked: LockedWriting): Promise<void> {
+  const reasons = await work.reports.openReasons(locked.writing.id);
+  if (reasons.length < REPORTS_TO_HIDE || locked.writing.hiddenAt !== null) return;
+  const [commonest] = tallyReasons(reasons);
+  await hideForReview(work, locked, found(commonest).reason);
+}
