@@ -1,0 +1,68 @@
+import { getRegExp } from 'korean-regexp';
+
+import { DISTRICT_NAMES } from './districts';
+import type { Place } from './gazetteer';
+
+const MAX_RESULTS = 30;
+const NAME_START = '|';
+const PUNCTUATION = /[\s|.,·()-]/g;
+const FULL_WIDTH = /[！-～]/g;
+/** What the keyboard shows after a name, on the way to 아파트. */
+const UNFINISHED_APARTMENT = /(..)(아|앞|아파|아팥)$/;
+
+// NFKC on the whole text would turn ㅎ into a letter that no pattern matches.
+function simplify(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(FULL_WIDTH, (letter) => letter.normalize('NFKC'))
+    .replace(PUNCTUATION, '')
+    .toLowerCase();
+}
+
+/** Registers and people each add or drop "아파트" as they please. */
+function simplifyName(name: string): string {
+  return simplify(name).replace(/아파트/g, '');
+}
+
+export function searchKeyOf(names: string[]): string {
+  return [...new Set(names.map(simplifyName))].map((name) => NAME_START + name).join('');
+}
+
+/** Also matches initial consonants (ㅎㄹㅇ), and a last syllable that is still being typed. */
+function patternOf(text: string): RegExp {
+  return getRegExp(text, { initialSearch: true });
+}
+
+function isNamedBy(name: string): (place: Place) => boolean {
+  const anywhere = patternOf(name);
+  const atStart = patternOf(NAME_START + name);
+  // A complex goes by any part of its name (엘스), but 동 must not put every neighbourhood first.
+  return (place) => (place.kind === 'complex' ? anywhere : atStart).test(place.searchKey);
+}
+
+function isDescribedBy(word: string): (place: Place) => boolean {
+  const inName = patternOf(simplifyName(word));
+  const lowerCase = word.toLowerCase();
+  return (place) =>
+    inName.test(place.searchKey) ||
+    place.address.includes(word) ||
+    place.dong?.startsWith(word) ||
+    DISTRICT_NAMES[place.district].toLowerCase().startsWith(lowerCase);
+}
+
+/**
+ * The places that the query names, then those whose name and address hold all of its words
+ * ("송파 헬리오", "올림픽로 99"). Each group keeps the order of `places`.
+ */
+export function searchPlaces(places: Place[], query: string): Place[] {
+  const name = simplifyName(query).replace(UNFINISHED_APARTMENT, '$1');
+  if (name === '') return [];
+
+  const found = new Set(places.filter(isNamedBy(name)).slice(0, MAX_RESULTS));
+  const words = query.normalize('NFC').split(/\s+/).filter(simplifyName).map(isDescribedBy);
+  for (const place of places) {
+    if (found.size === MAX_RESULTS) break;
+    if (words.every((describes) => describes(place))) found.add(place);
+  }
+  return [...found];
+}

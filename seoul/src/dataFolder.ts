@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+export const ROOT = resolve(import.meta.dirname, '../..');
+export const SAMPLE_FOLDER = resolve(ROOT, 'seoul/sample');
+
+/** The folder that was asked for, or else the usual one where it exists, or else the sample. */
+export function chooseDataFolder(askedFor: string | undefined, usual: string): string {
+  if (askedFor) return resolve(ROOT, askedFor);
+  return existsSync(usual) ? usual : SAMPLE_FOLDER;
+}
