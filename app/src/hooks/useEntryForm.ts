@@ -82,7 +82,17 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
 
   useEffect(
     () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => draft.save(values) }),
+      form.subscribe({
+        formState: { values: true },
+        callback({ values, type }) {
+          draft.save(values);
+          // Mending one field can settle the error under another, as with a range of prices.
+          const wrong = [...anchors.keys()]
+            .map((name) => name as FieldPath<Values>)
+            .filter((name) => form.getFieldState(name).invalid);
+          if (type === 'change' && wrong.length > 0) void form.trigger(wrong);
+        },
+      }),
     [form, draft, anchors],
   );
 
