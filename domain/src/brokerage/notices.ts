@@ -1,1 +1,19 @@
-export const BROKERAGE_NOTICES = [] as const;
+export const BROKERAGE_NOTICES = [
+  'case_opened',
+  'case_replaces_agent',
+  'case_waiting',
+  'case_assigned',
+  'case_taken_over',
+  'case_advanced',
+  'case_stepped_back',
+  'case_done',
+  'case_cancelled',
+  'case_planned',
+  'case_note',
+  'case_message',
+  'case_party_left',
+  'visit_scheduled',
+  'visit_called_off',
+  'visit_reminder',
+  'deadline_reminder',
+] as const;

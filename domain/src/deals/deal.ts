@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MARKET_ROLES } from '../accounts/roles';
 import { id } from '../api/endpoint';
+import { stage } from '../brokerage/stages';
 import { instant } from '../common/time';
 import { pricedTerms, revealedContact } from '../offers/offer';
 import { requestTerms } from '../requests/request';
@@ -29,8 +30,11 @@ export const deal = z.object({
   offerer: party,
   request: requestTerms,
   offer: pricedTerms,
+  /** Whether the platform is brokering it, or saw it through. */
   brokerage: z.boolean(),
-  cancellation: z.object({ by: side, reason: z.string() }).nullable(),
+  /** Its latest case, which may have been cancelled. */
+  brokerageCase: z.object({ id, stage }).nullable(),
+  cancellation: z.object({ by: z.enum([...side.options, 'staff']), reason: z.string() }).nullable(),
   unreadCount: z.int(),
   createdAt: instant,
   endedAt: instant.nullable(),

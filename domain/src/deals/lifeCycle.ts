@@ -1,23 +1,28 @@
 import { Refusal } from '../api/refusal';
-import type { DealStatus, Side } from './deal';
+import { isLive, SIGNED_STAGES } from '../brokerage/stages';
+import type { Deal, Side } from './deal';
 
-interface DealState {
-  status: DealStatus;
+export type DealState = Pick<Deal, 'status' | 'brokerageCase'>;
+
+export function hasLiveCase({ brokerageCase }: DealState): boolean {
+  return brokerageCase !== null && isLive(brokerageCase.stage);
 }
 
-function refusalUnlessActive({ status }: DealState): Refusal | null {
+export function refusalUnlessActive({ status }: DealState): Refusal | null {
   return status === 'active' ? null : new Refusal(`deal_${status}`);
 }
 
 export function refusalToComplete(deal: DealState, side: Side): Refusal | null {
-  return side === 'owner' ? refusalUnlessActive(deal) : new Refusal('not_request_owner');
+  if (side !== 'owner') return new Refusal('not_request_owner');
+  return hasLiveCase(deal) ? new Refusal('deal_in_brokerage') : refusalUnlessActive(deal);
 }
 
 export function refusalToCancel(deal: DealState): Refusal | null {
-  return refusalUnlessActive(deal);
+  const isUnderContract = deal.brokerageCase && SIGNED_STAGES.includes(deal.brokerageCase.stage);
+  return isUnderContract ? new Refusal('deal_under_contract') : refusalUnlessActive(deal);
 }
 
 /** People still have things to say after completing a deal, but not after cancelling one. */
-export function refusalToChat(deal: DealState): Refusal | null {
-  return deal.status === 'cancelled' ? new Refusal('deal_cancelled') : null;
+export function refusalToChat({ status }: Pick<Deal, 'status'>): Refusal | null {
+  return status === 'cancelled' ? new Refusal('deal_cancelled') : null;
 }

@@ -20,6 +20,7 @@ export interface DealRecord {
   requestTerms: RequestTerms;
   offerTerms: PricedTerms;
   brokerage: boolean;
+  brokerageCase: Deal['brokerageCase'];
   cancellation: Deal['cancellation'];
   lastSeq: number;
   ownerReadSeq: number;
@@ -43,7 +44,8 @@ export interface DealsRepository {
 const DEALS = sql`
   SELECT id, request_id AS "requestId", offer_id AS "offerId", chat_id AS "chatId",
     owner_id AS "ownerId", offerer_id AS "offererId", status, owner, offerer,
-    request_terms AS "requestTerms", offer_terms AS "offerTerms", brokerage, cancellation,
+    request_terms AS "requestTerms", offer_terms AS "offerTerms", brokerage,
+    brokerage_case AS "brokerageCase", cancellation,
     last_seq AS "lastSeq", owner_read_seq AS "ownerReadSeq", offerer_read_seq AS "offererReadSeq",
     created_at AS "createdAt", ended_at AS "endedAt"
   FROM deals`;
@@ -77,6 +79,7 @@ export function dealsRepository(db: Connection): DealsRepository {
     async save(deal) {
       await db.run(sql`
         UPDATE deals SET status = ${deal.status}, brokerage = ${deal.brokerage},
+          brokerage_case = ${deal.brokerageCase},
           cancellation = ${deal.cancellation}, ended_at = ${deal.endedAt},
           last_seq = ${deal.lastSeq}, owner_read_seq = ${deal.ownerReadSeq},
           offerer_read_seq = ${deal.offererReadSeq}

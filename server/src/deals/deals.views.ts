@@ -20,6 +20,7 @@ export function dealView(record: DealRecord | undefined, viewer: User): Deal {
     request: deal.requestTerms,
     offer: deal.offerTerms,
     brokerage: deal.brokerage,
+    brokerageCase: deal.brokerageCase,
     cancellation: deal.cancellation,
     unreadCount: deal.lastSeq - deal[`${side}ReadSeq`],
     createdAt: deal.createdAt,

@@ -1,13 +1,14 @@
 import { enforce } from '@naranhi/domain/api/refusal';
 import { type Deal, otherSide } from '@naranhi/domain/deals/deal';
-import { refusalToCancel, refusalToComplete } from '@naranhi/domain/deals/lifeCycle';
+import { hasLiveCase, refusalToCancel, refusalToComplete } from '@naranhi/domain/deals/lifeCycle';
 import { subjectOf } from '@naranhi/domain/notifications/notification';
 
 import type { User } from '../accounts/users.repository';
+import { cancelCaseOf } from '../brokerage/moving.actions';
 import type { Core } from '../dependencies';
 import { transact } from '../work';
-import type { DealRecord } from './deals.repository';
 import { dealView } from './deals.views';
+import { markCancelled, markCompleted } from './outcomes';
 import { asParty } from './parties';
 
 export function completeDeal(core: Core, user: User, id: string): Promise<Deal> {
@@ -15,9 +16,7 @@ export function completeDeal(core: Core, user: User, id: string): Promise<Deal> 
     const { deal, side } = asParty(user, await work.deals.lock(id));
     enforce(refusalToComplete(deal, side));
 
-    const completed: DealRecord = { ...deal, status: 'completed', endedAt: work.now };
-    await work.deals.save(completed);
-    await work.users.countCompletedDeal(deal.offererId);
+    const completed = await markCompleted(work, deal);
     work.notify(deal.offererId, {
       kind: 'deal_completed',
       link: { to: 'deal', id },
@@ -32,9 +31,8 @@ export function cancelDeal(core: Core, user: User, id: string, reason: string): 
     const { deal, side } = asParty(user, await work.deals.lock(id));
     enforce(refusalToCancel(deal));
 
-    const cancellation = { by: side, reason };
-    const cancelled: DealRecord = { ...deal, status: 'cancelled', cancellation, endedAt: work.now };
-    await work.deals.save(cancelled);
+    const withoutCase = hasLiveCase(deal) ? await cancelCaseOf(work, deal, user) : deal;
+    const cancelled = await markCancelled(work, withoutCase, { by: side, reason });
     work.notify(deal[`${otherSide(side)}Id`], {
       kind: 'deal_cancelled',
       link: { to: 'deal', id },

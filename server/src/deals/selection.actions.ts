@@ -50,6 +50,7 @@ async function openDeal(
     requestTerms: request.terms,
     offerTerms: offer.terms,
     brokerage: false,
+    brokerageCase: null,
     cancellation: null,
     lastSeq: 0,
     ownerReadSeq: 0,

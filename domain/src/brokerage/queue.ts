@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { pageQuery } from '../api/page';
+import { stage, STEPS } from './stages';
+
+export const QUEUE_FILTERS = ['unclaimed', 'mine', 'overdue'] as const;
+
+export const queueQuery = pageQuery.extend({
+  filter: z.enum(QUEUE_FILTERS).optional(),
+  /** Every live stage if left out. */
+  stage: stage.optional(),
+});
+export type QueueQuery = z.output<typeof queueQuery>;
+export type QueueChoice = Pick<QueueQuery, 'filter' | 'stage'>;
+
+export const queueCounts = z.object({
+  stages: z.record(z.enum(STEPS), z.int()),
+  unclaimed: z.int(),
+  overdue: z.int(),
+  /** Today and the six days after it. */
+  dueThisWeek: z.int(),
+});
+export type QueueCounts = z.output<typeof queueCounts>;

@@ -1,0 +1,49 @@
+import { brokerageApi } from '@naranhi/domain/brokerage/api';
+import { caseAt, readCase } from '@naranhi/domain/test/brokerageSteps';
+import { expect, test } from 'vitest';
+
+import { leaveCasesOf } from '../../src/brokerage/departure.actions';
+import { transact } from '../../src/work';
+import { market } from '../support/market';
+import { countsOf } from './support';
+
+const deleteAccount = (person) => transact(market.deps, (work) => leaveCasesOf(work, person.id));
+
+test.each([
+  ['staff are told when a party to a live case deletes their account', 'contract', [1]],
+  ['staff are not told when the case was already done', 'done', [0]],
+])('%s', async (_, stage, counts) => {
+  const { client, staff } = await caseAt(market, stage);
+
+  await deleteAccount(client);
+
+  expect(await countsOf('case_party_left', [staff])).toEqual(counts);
+});
+
+test('a signed case goes on for the party who stays', async () => {
+  const { id, client, other } = await caseAt(market, 'contract');
+
+  await deleteAccount(client);
+
+  expect(await readCase(other, id)).toMatchObject({ stage: 'contract', seat: 'otherParty' });
+});
+
+test('what a deleted account wrote to staff is erased', async () => {
+  const { id, client } = await caseAt(market, 'done');
+  const message = await client.call(brokerageApi.write, {
+    id,
+    body: { side: 'owner', body: 'Thank you' },
+  });
+
+  await deleteAccount(client);
+
+  expect(await market.deps.database.caseMessages.find(message.id)).toBeUndefined();
+});
+
+test('a departing staff member’s cases go back to the queue', async () => {
+  const { id, client, staff } = await caseAt(market, 'contract');
+
+  await deleteAccount(staff);
+
+  expect((await readCase(client, id)).staffId).toBeNull();
+});
