@@ -1,5 +1,6 @@
 import { addDays, seoulDay } from '@naranhi/domain/common/time';
 import { noticesOf } from '@naranhi/domain/test/steps';
+import { beforeEach } from 'vitest';
 
 import { market } from '../support/market';
 
@@ -9,6 +10,9 @@ export const dayIn = (days) => addDays(seoulDay(market.clock.now()), days);
 /** Moves the market's clock to this day and time in Seoul. */
 export const goTo = (day, time = '12:00') =>
   market.clock.set(new Date(`${day}T${time}+09:00`).toISOString());
+
+// From noon, no test runs across midnight.
+beforeEach(() => goTo(dayIn(0)));
 
 export async function noticesOfKind(kind, person) {
   return (await noticesOf(person)).filter((notice) => notice.kind === kind);
