@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/words';
 import { FormSection } from '../form/Form';
 import { MoneyField } from '../form/MoneyField';
-import { TextField } from '../form/TextField';
+import { CommissionField } from './CommissionField';
 import { ContractFields } from './ContractFields';
 import type { OfferPartProps } from './offerValues';
 
@@ -28,14 +28,11 @@ export function PriceSection({ form, context }: OfferPartProps): ReactElement {
       {asked.monthlyRentKrw && (
         <MoneyField form={form} name="monthlyRentKrw" label={t('offers.monthlyRent')} />
       )}
-      {asked.commissionPct && (
-        <TextField
+      {asked.commissionPct && isApartment(request) && (
+        <CommissionField
           form={form}
-          name="commissionPct"
-          label={t('offers.commission')}
-          help={t('offers.commissionHelp', { cap: settings.commissionCapPct })}
-          inputMode="decimal"
-          unit="%"
+          method={request.aptFields.method}
+          capPct={settings.commissionCapPct}
         />
       )}
       {asked.contractMonths && <ContractFields form={form} />}

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useWords, type Words } from '../../i18n/words';
-import { describePrice, dotted } from '../../utils/describeRequest';
+import { describePrice } from '../../utils/describeRequest';
 import { RequestHeadline } from '../requests/RequestHeadline';
 import { OfferStatusBadge } from '../requests/StatusBadges';
 import { Card } from '../ui/Card';
@@ -47,12 +47,9 @@ export function SentOfferCard({ offer, now }: { offer: OfferDetail; now: Instant
 
 function amountOf(offer: OfferDetail, words: Words): string {
   const { t, won } = words;
-  const { totalCostKrw, commissionPct } = offer;
-  if (totalCostKrw !== undefined) return t('offers.inTotal', { amount: won(totalCostKrw) });
-  return dotted(
-    t('offers.youOffered', { amount: describePrice(offer, words) }),
-    commissionPct !== undefined && `${commissionPct}%`,
-  );
+  return offer.totalCostKrw === undefined
+    ? t('offers.youOffered', { amount: describePrice(offer, words) })
+    : t('offers.inTotal', { amount: won(offer.totalCostKrw) });
 }
 
 function outcomeOf({ status, request }: OfferDetail, now: Instant, { t, span }: Words): string {

@@ -30,7 +30,8 @@ export const offers = strings({
     },
     monthlyRent: 'Monthly rent',
     commission: 'Commission',
-    commissionHelp: 'At most {{cap}}%, before VAT.',
+    commissionCap: 'At most {{cap}}%, before VAT.',
+    commissionLimit: 'At most {{cap}}%, before VAT. At this price the law allows {{limit}}.',
     monthlyFee: 'Monthly fee',
     contractMonths: 'Contract length',
     monthsUnit: 'months',
@@ -46,13 +47,13 @@ export const offers = strings({
     requiredPlan: {
       title: 'Required plan',
       help: 'A dearer plan that must be kept at first.',
-      fee: 'Required plan a month',
+      fee: 'Required plan’s monthly fee',
       months: 'Required plan kept for',
     },
     addOns: {
       title: 'Add-ons',
       help: 'Paid extras that must be kept at first.',
-      fee: 'Add-ons a month',
+      fee: 'Monthly fee for add-ons',
       months: 'Add-ons kept for',
     },
     flat: {
@@ -99,7 +100,7 @@ export const offers = strings({
     showAll: 'Show all offers',
     home: {
       invitation: 'Find your next customer',
-      invitationDetail: 'Browse open requests and send your terms.',
+      invitationDetail: 'Browse open requests',
       counts: { sent: 'Waiting', selected: 'Selected' },
       latest: 'Latest offers',
     },
@@ -133,7 +134,9 @@ export const offers = strings({
     },
     monthlyRent: '월세',
     commission: '중개보수 요율',
-    commissionHelp: '최대 {{cap}}%, 부가세 별도예요.',
+    commissionCap: '최대 {{cap}}%, 부가세 별도예요.',
+    commissionLimit:
+      '최대 {{cap}}%, 부가세 별도예요. 이 금액에서는 법적으로 {{limit}}까지 받을 수 있어요.',
     monthlyFee: '월 요금',
     contractMonths: '약정 기간',
     monthsUnit: '개월',
@@ -202,7 +205,7 @@ export const offers = strings({
     showAll: '모든 제안 보기',
     home: {
       invitation: '새 고객을 만나 보세요',
-      invitationDetail: '모집 중인 요청을 둘러보고 조건을 제안해요.',
+      invitationDetail: '모집 중인 요청 둘러보기',
       counts: { sent: '대기 중인 제안', selected: '선택된 제안' },
       latest: '최근 보낸 제안',
     },

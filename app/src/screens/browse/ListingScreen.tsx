@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { ListingActions } from '../../components/browse/ListingActions';
 import { OwnerRow } from '../../components/browse/OwnerRow';
+import { RequestHero } from '../../components/compare/RequestHero';
 import { PlaceMap } from '../../components/places/PlaceMap';
 import { RequestFacts } from '../../components/requests/RequestFacts';
-import { RequestHeadline } from '../../components/requests/RequestHeadline';
 import { Body } from '../../components/ui/Body';
 import { Card } from '../../components/ui/Card';
 import { PushedHeader } from '../../components/ui/Headers';
@@ -44,7 +44,7 @@ export function ListingScreen({ navigation, route }: ScreenProps<'Listing'>): Re
         {(listing) => (
           <>
             <Body onRefresh={query.refetch}>
-              <RequestHeadline request={listing} />
+              <RequestHero request={listing} now={now} />
               <OwnerRow listing={listing} now={now} />
               <Card look="flat">
                 <RequestFacts request={listing} />

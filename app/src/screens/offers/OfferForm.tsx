@@ -16,6 +16,7 @@ import { inputOf, valuesOf } from '../../components/offers/offerValues';
 import { RequestBar } from '../../components/offers/RequestBar';
 import { Button } from '../../components/ui/Button';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useNow } from '../../hooks/useNow';
 import { useSendOffer } from '../../hooks/useOffers';
 import { useWords } from '../../i18n/words';
@@ -30,6 +31,7 @@ interface Props {
 export function OfferForm({ sender, request, settings, startingTerms }: Props): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const now = useNow();
   const sendOffer = useSendOffer();
   const context = { role: sender.role, request, settings, now };
@@ -44,13 +46,13 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
     check: (values) => refusalOfTerms(inputOf(values, context), context),
     async send(input, idempotencyKey) {
       const offer = await sendOffer(request.id, input, idempotencyKey);
-      if (navigation.isFocused()) showOffer(offer.id);
+      showOffer(offer.id);
     },
   });
 
   // Takes this form's place, and a replaced offer's too, so that Back leads to neither.
   function showOffer(id: string): void {
-    navigation.dispatch(StackActions.popTo('OfferDetail', { id }));
+    leave(StackActions.popTo('OfferDetail', { id }));
   }
 
   const footer = (
