@@ -14,6 +14,7 @@ export function CancelledBar({ deal, onRepost }: { deal: Deal; onRepost(): void 
   function whoAndWhy(): string {
     if (!deal.cancellation) return t('refusals.deal_cancelled');
     const { by, reason } = deal.cancellation;
+    if (by === 'staff') return t('deals.cancelledByStaff', { reason });
     if (by === deal.mySide) return t('deals.cancelledByMe', { reason });
     return t('deals.cancelledByThem', { name: otherParty(deal).displayName, reason });
   }

@@ -27,6 +27,7 @@ export const deals = strings({
     cancelDetail: 'The other party reads your reason, and the chat becomes read-only.',
     cancelledByMe: 'You cancelled this deal: {{reason}}',
     cancelledByThem: '{{name}} cancelled this deal: {{reason}}',
+    cancelledByStaff: 'Naranhi’s brokerage cancelled this deal: {{reason}}',
     repost: 'Repost the request',
   },
   ko: {
@@ -55,6 +56,7 @@ export const deals = strings({
     cancelDetail: '사유는 상대방에게 전달되고, 대화는 읽기만 할 수 있게 돼요.',
     cancelledByMe: '내가 거래를 취소했어요: {{reason}}',
     cancelledByThem: '{{name}} 님이 거래를 취소했어요: {{reason}}',
+    cancelledByStaff: '나란히 중개팀이 거래를 취소했어요: {{reason}}',
     repost: '요청 다시 올리기',
   },
 });
