@@ -1,4 +1,56 @@
-// SEAM
-export function CommunityScreen(): null {
-  return null;
+import type { FeedFilters } from '@naranhi/domain/community/api';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { FeedChips } from '../../components/community/FeedChips';
+import { SearchHeader } from '../../components/community/SearchHeader';
+import { RootHeader } from '../../components/ui/Headers';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { useFeed } from '../../hooks/usePosts';
+import { useWords } from '../../i18n/words';
+import { PostList } from './PostList';
+
+export function CommunityScreen(): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [isSearching, setIsSearching] = useState(false);
+  const [filters, setFilters] = useState<FeedFilters>({});
+  const posts = useFeed(filters);
+
+  function endSearch(): void {
+    setIsSearching(false);
+    setFilters({ ...filters, search: undefined });
+  }
+
+  const header = isSearching ? (
+    <SearchHeader onSearch={(search) => setFilters({ ...filters, search })} onClose={endSearch} />
+  ) : (
+    <RootHeader title={t('common.tabs.Community')}>
+      <IconButton
+        icon="magnify"
+        tone="plain"
+        label={t('community.search')}
+        onPress={() => setIsSearching(true)}
+      />
+      <IconButton
+        icon="pencil-outline"
+        tone="primary"
+        label={t('community.writePost')}
+        onPress={() => navigation.navigate('WritePost', {})}
+      />
+    </RootHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <PostList
+        // A new search starts from the top.
+        key={filters.search}
+        posts={posts}
+        list={Object.values(filters).some(Boolean) ? 'filtered' : 'feed'}
+        header={<FeedChips filters={filters} onChange={setFilters} />}
+      />
+    </Screen>
+  );
 }

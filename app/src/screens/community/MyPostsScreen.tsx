@@ -1,4 +1,17 @@
-// SEAM
-export function MyPostsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { PushedHeader } from '../../components/ui/Headers';
+import { Screen } from '../../components/ui/Screen';
+import { useMyPosts } from '../../hooks/usePosts';
+import { useWords } from '../../i18n/words';
+import { PostList } from './PostList';
+
+export function MyPostsScreen(): ReactElement {
+  const { t } = useWords();
+  const posts = useMyPosts();
+  return (
+    <Screen header={<PushedHeader title={t('community.myPosts')} />}>
+      <PostList posts={posts} list="mine" />
+    </Screen>
+  );
 }
