@@ -35,7 +35,11 @@ export const newcomer = z.object({
 });
 export type Newcomer = z.output<typeof newcomer>;
 
-export const displayName = text(40).min(1);
+// Hangul fillers and zero-width marks would make a name that looks empty.
+const isVisible = (name: string): boolean => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(name);
+
+export const displayName = text(40).refine(isVisible, refusedAs('required'));
+export const nickname = text(20).refine(isVisible, refusedAs('required'));
 
 export const signUpInput = z
   .object({

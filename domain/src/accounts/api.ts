@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
 import { LANGUAGES } from '../common/language';
 import { account, newcomer, signUpInput } from './account';
-import { contactInput, oneTimeCode } from './contact';
+import { contactInput, contactProof } from './contact';
 import { tokens } from './session';
 
 const refreshInput = z.object({ refreshToken: z.string().max(1000) });
@@ -22,7 +22,7 @@ export const authApi = {
     path: '/auth/verify',
     summary: 'Trade a code for tokens',
     access: 'anyone',
-    body: contactInput.safeExtend({ code: oneTimeCode }),
+    body: contactProof,
     reply: tokens,
   },
   refresh: {

@@ -40,6 +40,10 @@ export const contactInput = z
   );
 export type ContactInput = z.output<typeof contactInput>;
 
+/** A contact, with the code that was sent to it. */
+export const contactProof = contactInput.safeExtend({ code: oneTimeCode });
+export type ContactProof = z.output<typeof contactProof>;
+
 /** The number or the address, whichever was given. */
 export function contactIn({ phone, email }: ContactInput): string {
   return phone ?? email ?? '';

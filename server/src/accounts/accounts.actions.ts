@@ -8,9 +8,11 @@ import { found, Refusal } from '@naranhi/domain/api/refusal';
 import { redeemCode } from '../auth/codes.actions';
 import type { Session } from '../auth/sessions.repository';
 import type { Core, Dependencies } from '../dependencies';
+import { leaveMembership } from '../membership/departure.actions';
 import { withdrawOffersOf } from '../offers/withdrawal.actions';
 import { closeRequestsOf } from '../requests/ending.actions';
-import { transact } from '../work';
+import { removeVerificationOf } from '../verification/verification.actions';
+import { transact, type Work } from '../work';
 import { accountView, newcomerView } from './accounts.views';
 import type { User } from './users.repository';
 
@@ -57,10 +59,23 @@ async function provePhone(deps: Dependencies, { phone, phoneCode }: SignUpInput)
 export function grantRole(core: Core, userId: string, role: Role): Promise<void> {
   return transact(core, async (work) => {
     const user = found(await work.users.lock(userId));
-    await work.users.save({ ...user, role, providerCategory: null, verification: 'none' });
-    await closeRequestsOf(work, userId);
-    await withdrawOffersOf(work, userId);
+    await leaveMarket(work, userId);
+    await work.users.save({
+      ...user,
+      role,
+      providerCategory: null,
+      verification: 'none',
+      plusUntil: null,
+    });
     // The app reconnects with a new token, which carries the new role.
     work.disconnect({ userId });
   });
+}
+
+/** Ends a locked user's open requests, live offers, membership and verification. */
+export async function leaveMarket(work: Work, userId: string): Promise<void> {
+  await closeRequestsOf(work, userId);
+  await withdrawOffersOf(work, userId);
+  await leaveMembership(work, userId);
+  await removeVerificationOf(work, userId);
 }

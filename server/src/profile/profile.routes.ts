@@ -1,4 +1,12 @@
-// SEAM
-import type { Route } from '../http/route';
+import { profileApi } from '@naranhi/domain/profile/api';
 
-export const profileRoutes: Route[] = [];
+import { type Route, route } from '../http/route';
+import { deleteAccount } from './deletion.actions';
+import { changeContact, countActivity, rename } from './profile.actions';
+
+export const profileRoutes: Route[] = [
+  route(profileApi.activity, (core, { user }) => countActivity(core, user)),
+  route(profileApi.rename, (core, { user, body }) => rename(core, user, body)),
+  route(profileApi.changeContact, (deps, { user, body }) => changeContact(deps, user, body)),
+  route(profileApi.deleteAccount, (deps, { user }) => deleteAccount(deps, user)),
+];

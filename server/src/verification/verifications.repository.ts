@@ -2,8 +2,7 @@ import type { Application, Verification } from '@naranhi/domain/verification/ver
 import sql from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
-import { andIf } from '../database/filters';
-import type { Slice } from '../database/paging';
+import { oldestFirst, type Slice } from '../database/paging';
 
 export interface VerificationRecord extends Verification {
   userId: string;
@@ -43,17 +42,13 @@ export function verificationsRepository(db: Connection): VerificationsRepository
     findOf: (userId) =>
       db.first(sql`SELECT ${COLUMNS} FROM verifications WHERE user_id = ${userId}`),
 
-    listPending: ({ after, limit }) =>
+    listPending: (slice) =>
       db.all(sql`
         SELECT ${COLUMNS}, json_build_object(
           'role', role, 'providerCategory', provider_category, 'displayName', display_name
         ) AS applicant
         FROM verifications JOIN users ON users.id = user_id
-        WHERE status = 'pending' ${andIf(
-          after,
-          sql`(verifications.created_at, verifications.id) > (${after?.createdAt}, ${after?.id})`,
-        )}
-        ORDER BY verifications.created_at, verifications.id LIMIT ${limit}`),
+        WHERE status = 'pending' ${oldestFirst('verifications', slice)}`),
 
     async saveDecision({ id, status, reason, decidedAt }) {
       await db.run(sql`

@@ -1,24 +1,13 @@
-import { clientOf } from '@naranhi/dev/client';
-import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
+import { accountsApi } from '@naranhi/domain/accounts/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { expect, test } from 'vitest';
 
+import { codeFor, signInWith } from '../support/codes';
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
 
 const phone = '+821012345678';
 const email = 'minji@example.com';
-
-async function codeFor(contact) {
-  await market.visitor.call(authApi.sendCode, { body: contact });
-  return market.codes.lastTo(contact.phone ?? contact.email);
-}
-
-async function signInWith(contact) {
-  const body = { ...contact, code: await codeFor(contact) };
-  const { accessToken } = await market.visitor.call(authApi.verify, { body });
-  return clientOf(market.url, () => accessToken);
-}
 
 const signUp = (client, fields = {}) =>
   client.call(accountsApi.signUp, {

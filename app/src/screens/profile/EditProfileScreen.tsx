@@ -1,4 +1,65 @@
-// SEAM
-export function EditProfileScreen(): null {
-  return null;
+import type { Account } from '@naranhi/domain/accounts/account';
+import { namesInput } from '@naranhi/domain/profile/profile';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Form, FormSection } from '../../components/form/Form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { PushedHeader } from '../../components/ui/Headers';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useRename } from '../../hooks/useProfile';
+import { useWords } from '../../i18n/words';
+import { showToast } from '../../utils/toast';
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useWords();
+  const query = useAccount();
+  return (
+    <Screen header={<PushedHeader title={t('profile.names')} />}>
+      <Loaded query={query}>{(account) => <NamesForm account={account} />}</Loaded>
+    </Screen>
+  );
+}
+
+function NamesForm({ account }: { account: Account }): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const rename = useRename();
+  const form = useEntryForm({
+    // No draft: an abandoned edit that came back would pass for the saved name.
+    initial: { displayName: account.displayName, nickname: account.nickname },
+    schema: namesInput,
+    async send(names) {
+      await rename(names);
+      showToast(t('profile.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Form form={form} footer={<SubmitButton form={form} label={t('profile.save')} />}>
+      <FormSection title={t('profile.inDeals')}>
+        <TextField
+          form={form}
+          name="displayName"
+          label={t('signUp.name')}
+          help={t('profile.nameHelp')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+      </FormSection>
+      <FormSection title={t('profile.inCommunity')}>
+        <TextField
+          form={form}
+          name="nickname"
+          label={t('profile.nickname')}
+          help={t('profile.nicknameHelp')}
+        />
+      </FormSection>
+    </Form>
+  );
 }
