@@ -33,6 +33,10 @@ export async function readRequest(
     return ownView(found(await database.requests.findOwn(id)), clock.now());
   }
   enforce(refusalToSee(viewer, listing.terms));
+  // A deleted account's ended requests are kept only for their offerers' lists.
+  if (listing.status === 'closed' || listing.status === 'expired') {
+    found(await database.users.find(listing.ownerId));
+  }
   return listedView(listing, clock.now());
 }
 
