@@ -13,7 +13,7 @@ export function wonFrom(typed: string): number | undefined {
 export function numberFrom(typed: string): number | undefined {
   const plain = typed.normalize('NFKC').trim();
   if (plain === '') return undefined;
-  const [, digits] = /^(-?\d+,\d{1,2}|-?\d*\.?\d+)\s*(?:%|m2|층|개월)?$/.exec(plain) ?? [];
+  const [, digits] = /^(-?\d+,\d{1,2}|-?[\d.]+)\s*(?:%|m2|층|개월)?$/.exec(plain) ?? [];
   return Number(digits?.replace(',', '.'));
 }
 

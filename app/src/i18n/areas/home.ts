@@ -25,7 +25,7 @@ export const home = strings({
     pastRequests: '지난 요청',
     myRequests: '내 요청',
     states: { open: '모집 중', past: '지난 요청' },
-    noRequests: '아직 요청이 없어요. 첫 요청을 올려 보세요.',
+    noRequests: '아직 요청이 없어요.\n첫 요청을 올려 보세요.',
     howItWorks:
       '조건을 올리면 제안이 찾아와요. 이름과 연락처는 제안을 선택하기 전까지 공개되지 않아요.',
     noneOpen: '지금은 모집 중인 요청이 없어요. 위에서 종류를 골라 제안을 받아 보세요.',

@@ -5,9 +5,9 @@ export const requests = strings({
     titles: { new: 'New request', edit: 'Edit request', repost: 'Repost request' },
     category: 'What do you need?',
     steps: {
-      post: { title: 'Post your terms', detail: 'You appear under an alias, not your name.' },
-      compare: { title: 'Compare the offers', detail: 'See prices and conditions side by side.' },
-      select: { title: 'Select one', detail: 'Only then do the two of you share contacts.' },
+      post: { title: 'Post your terms', detail: 'You appear under an alias.' },
+      compare: { title: 'Compare the offers', detail: 'See their terms side by side.' },
+      select: { title: 'Select one', detail: 'Only then are contacts shared.' },
     },
     sections: {
       place: 'Place',
@@ -110,7 +110,7 @@ export const requests = strings({
     category: '어떤 제안이 필요하세요?',
     steps: {
       post: { title: '조건을 올려요', detail: '이름 대신 별칭으로 표시돼요.' },
-      compare: { title: '제안을 비교해요', detail: '가격과 조건을 나란히 놓고 볼 수 있어요.' },
+      compare: { title: '제안을 비교해요', detail: '가격과 조건을 나란히 놓고 봐요.' },
       select: { title: '하나를 선택해요', detail: '선택한 상대와만 연락처를 주고받아요.' },
     },
     sections: {
@@ -159,14 +159,14 @@ export const requests = strings({
     agentsOnly: '중개사만',
     direct: '직거래 제안 받기',
     directHelp: {
-      apt_sell: '중개사뿐 아니라 집을 찾는 사람도 보고 제안할 수 있어요.',
-      apt_find: '중개사뿐 아니라 집주인도 보고 제안할 수 있어요.',
+      apt_sell: '집을 찾는 사람도 직접 제안할 수 있어요.',
+      apt_find: '집주인도 직접 제안할 수 있어요.',
     },
 
-    model: '모델',
+    model: '기종',
     modelExample: '직접 입력하거나 아래에서 선택',
-    suggestedModels: '추천 모델',
-    capacity: '저장 용량',
+    suggestedModels: '추천 기종',
+    capacity: '용량',
     subscription: '가입 유형',
     subscriptionHelp: {
       device_change: '번호와 통신사는 그대로, 기기만 바꿔요.',
@@ -185,7 +185,7 @@ export const requests = strings({
       internet: '설치 지역, 속도, TV 여부, 결합할 휴대폰 통신사',
       moving: '출발지와 도착지, 층수, 엘리베이터 유무, 큰 짐',
     },
-    notesHelp: '연락처는 적지 마세요. 제안을 선택하면 서로에게 공개돼요.',
+    notesHelp: '연락처는 적지 마세요. 제안을 선택하면 공개돼요.',
     autoRepost: '자동으로 다시 올리기',
     autoRepostHelp: '요청이 만료되면 한 번 더 올려 드려요.',
 

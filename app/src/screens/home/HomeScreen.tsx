@@ -30,7 +30,9 @@ export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
   const now = useNow();
   const home = both(useRequestsByState(now), useMyDeals());
-  const [requests, deals] = home.data ?? [];
+  const [requests, deals = []] = home.data ?? [];
+  // A request that led to a deal is shown once, as that deal.
+  const endedWithoutDeal = requests?.past.filter(({ dealId }) => dealId === null) ?? [];
 
   const startRequest = (category?: Category): void => navigate('NewRequest', { category });
   const cardOf = (request: OwnRequest): ReactElement => (
@@ -77,13 +79,13 @@ export function HomeScreen(): ReactElement {
         </Stack>
         <RecentSection
           title={t('home.deals')}
-          items={deals ?? []}
+          items={deals}
           renderItem={(deal) => <DealCard deal={deal} />}
           onSeeAll={() => navigate('MyDeals')}
         />
         <RecentSection
           title={t('home.pastRequests')}
-          items={requests?.past ?? []}
+          items={endedWithoutDeal}
           renderItem={cardOf}
           onSeeAll={() => navigate('MyRequests', { state: 'past' })}
         />

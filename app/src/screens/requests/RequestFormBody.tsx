@@ -32,6 +32,11 @@ export function RequestFormBody(props: Props): ReactElement {
   const preview = (values: RequestValues): void =>
     setPreviewed(requestTerms.parse(termsFrom(form.category, values)));
 
+  function sendPreviewed(): void {
+    setPreviewed(null);
+    void form.submit();
+  }
+
   return (
     <Form
       form={form}
@@ -58,7 +63,7 @@ export function RequestFormBody(props: Props): ReactElement {
         <PreviewSheet
           request={previewed}
           sendLabel={sendLabel}
-          onSend={form.submit}
+          onSend={sendPreviewed}
           onClose={() => setPreviewed(null)}
         />
       )}

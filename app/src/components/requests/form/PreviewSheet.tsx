@@ -14,7 +14,7 @@ import { RequestHeadline } from '../RequestHeadline';
 interface Props {
   request: RequestTerms;
   sendLabel: string;
-  onSend(): Promise<void>;
+  onSend(): void;
   onClose(): void;
 }
 
@@ -32,7 +32,7 @@ export function PreviewSheet({ request, sendLabel, onSend, onClose }: Props): Re
       <Notice icon="lock-outline">{t('requests.previewPrivacy', { alias })}</Notice>
       <Row>
         <Button grow look="secondary" label={t('requests.keepEditing')} onPress={onClose} />
-        <Button grow needsNetwork label={sendLabel} onPress={() => onSend().then(onClose)} />
+        <Button grow needsNetwork label={sendLabel} onPress={onSend} />
       </Row>
     </Sheet>
   );
