@@ -1,0 +1,7 @@
+import type { CaseSummary } from '@naranhi/domain/brokerage/case';
+
+/** What each sheet that works on a case takes. */
+export interface CaseSheetProps {
+  summary: CaseSummary;
+  onClose(): void;
+}

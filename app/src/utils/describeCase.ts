@@ -1,0 +1,48 @@
+import type { CaseSummary, Thread } from '@naranhi/domain/brokerage/case';
+import { type CaseAction, isStaffSeat } from '@naranhi/domain/brokerage/lifeCycle';
+import { shownStage, stepAfter, stepBefore } from '@naranhi/domain/brokerage/stages';
+import { type Instant, seoulDay } from '@naranhi/domain/common/time';
+import type { Transaction } from '@naranhi/domain/fees/fees';
+
+import type { Words } from '../i18n/words';
+import { describePrice, dotted } from './describeRequest';
+
+/** Ticking and writing are done in place. Every other action has a button. */
+export type ButtonAction = Exclude<CaseAction, 'tick' | 'write'>;
+/** Claiming needs no more than its tap. The rest ask something first. */
+export type SheetAction = Exclude<ButtonAction, 'claim'>;
+
+export function describeHomeName({ homeName }: CaseSummary, { t }: Words): string {
+  return homeName || t('brokerage.unnamedHome');
+}
+
+/** `Sale · ₩1,185,000,000` */
+export function describeTransaction(transaction: Transaction, words: Words): string {
+  return dotted(words.t(`market.methods.${transaction.method}`), describePrice(transaction, words));
+}
+
+/** `Sat 9 Jan 14:00` */
+export function describeVisit(at: Instant, { weekday, time }: Words): string {
+  return `${weekday(seoulDay(at))} ${time(at)}`;
+}
+
+/** A move's label names the stage that it leads to. */
+export function describeAction(
+  action: ButtonAction,
+  { stage, transaction }: CaseSummary,
+  { t }: Words,
+): string {
+  const target = (action === 'stepBack' ? stepBefore(stage) : stepAfter(stage)) ?? stage;
+  const name = t(`brokerage.stages.${shownStage(target, transaction.method)}`);
+  return t(`brokerage.actions.${action}`, { stage: name });
+}
+
+/** Who is at the other end of a thread. */
+export function describeCorrespondent(
+  thread: Thread,
+  { seat, staffAlias }: CaseSummary,
+  words: Words,
+): string {
+  const alias = isStaffSeat(seat) ? thread.alias : staffAlias;
+  return alias ? words.alias(alias) : words.t('brokerage.thread.staff');
+}
