@@ -61,7 +61,7 @@ test('a tenant lowers the deposit rate past the tie, and selects the rent that t
   await phone.text('Near 잠실동').click();
   await phone.tap('Compare 2 offers');
   await phone.sees(`${small.alias} costs ₩125,000 less a month`);
-  await phone.sees('A tie at 4%');
+  await phone.sees('Tie at 4%');
   for (let steps = 0; steps < 4; steps++) await phone.tap('Lower the rate');
   await phone.sees(`At 3%, ${large.alias} costs ₩125,000 less a month`);
   await selectOn(phone, large);
@@ -113,4 +113,19 @@ test('on a small phone the fourth offer scrolls into view whole, under labels th
   expect(await amount.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
   expect(await leftOf(amount)).toBe(await leftOf(select));
   await expect.poll(() => leftOf(label)).toBe(labelStart);
+});
+
+test('a request is expired by the phone’s clock, before the server says so', async ({
+  market,
+  openPhone,
+}) => {
+  const { owner, request } = await requestWithOffers(market);
+  const phone = await openPhone(owner);
+  await phone.sees('14 days left');
+
+  await phone.page.clock.setSystemTime(request.expiresAt);
+  await phone.text('Galaxy S26').click();
+
+  await phone.sees('This request has expired.');
+  await expect(phone.control('button', 'Repost')).toBeEnabled();
 });

@@ -22,7 +22,11 @@ export function distanceFromBest(
     .filter((entry) => areRivals(request, offer, entry.offer))
     .map((entry) => entry.amountKrw);
   if (new Set(amounts).size < 2) return null;
-  return amountKrw - (best === 'lowest' ? Math.min(...amounts) : Math.max(...amounts));
+  return amountKrw - bestOf(amounts, best);
+}
+
+export function bestOf(amounts: number[], best: Direction): number {
+  return best === 'lowest' ? Math.min(...amounts) : Math.max(...amounts);
 }
 
 export function areRivals(request: RequestTerms, one: Offer, other: Offer): boolean {

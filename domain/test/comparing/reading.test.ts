@@ -87,6 +87,12 @@ test('50M / 1,500,000 and 200M / 1,000,000 tie at 4%, and above it a tenant want
   ]);
 });
 
+test('a tie for second place is left out', () => {
+  const offers = received(SMALL_DEPOSIT, LARGE_DEPOSIT, rent(30_000_000, 1_650_000));
+
+  expect(rentTies(rentSearch(), offers)).toMatchObject([{ ratePct: 4 }, { ratePct: 9 }]);
+});
+
 test('above the tie a landlord wants the large deposit', () => {
   const [small, large] = received(SMALL_DEPOSIT, LARGE_DEPOSIT);
 

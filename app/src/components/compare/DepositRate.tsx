@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Divider, Row, Stack } from '../ui/Stack';
@@ -15,7 +16,7 @@ interface Props {
   onChange(ratePct: number): void;
 }
 
-/** The rate at which deposits count as rent, and the rates at which the order would change. */
+/** The rate at which deposits count as rent, and the rates at which the best offer changes. */
 export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
   const { t, alias } = useWords();
   const { min, max, step } = DEPOSIT_RATE_PCT;
@@ -47,13 +48,15 @@ export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
       <Divider />
       {ties.length === 0 && <Text step="caption">{t('compare.rate.noTie', { min, max })}</Text>}
       {ties.map(({ ratePct: rate, betterBelow, betterAbove }) => (
-        <Text key={betterBelow.id + betterAbove.id} step="caption" color="secondary">
-          {t('compare.rate.tie', {
-            rate,
-            below: alias(betterBelow.alias),
-            above: alias(betterAbove.alias),
-          })}
-        </Text>
+        <Row accessible wrap key={betterBelow.id + betterAbove.id} gap={10}>
+          <Badge tone="info" label={t('compare.rate.tie', { rate })} />
+          <Text step="caption" color="secondary">
+            {t('compare.rate.eitherSide', {
+              below: alias(betterBelow.alias),
+              above: alias(betterAbove.alias),
+            })}
+          </Text>
+        </Row>
       ))}
     </Card>
   );

@@ -11,6 +11,9 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { labelOf } from './wording/fact';
 
+/** A longer amount would wrap on a small phone. */
+const LONGEST_LARGE_TOTAL = 14;
+
 interface Props {
   figure: Figure;
   isMain?: boolean;
@@ -22,25 +25,26 @@ interface Props {
 export function FigureCard({ figure, isMain, viewer, footnote }: Props): ReactElement {
   const words = useWords();
   const { t, won } = words;
+  const total = won(figure.totalKrw);
+  const isLarge = isMain && total.length <= LONGEST_LARGE_TOTAL;
   return (
     <View style={styles.card}>
       <Stack accessible gap={2} style={[styles.total, isMain && styles.mainTotal]}>
         <Text step="capitals" color={isMain ? 'onHighlight' : 'secondary'}>
           {labelOf(figure.name, words, viewer)}
         </Text>
-        <Text step={isMain ? 'pageTitle' : 'section'}>{won(figure.totalKrw)}</Text>
+        <Text step={isLarge ? 'pageTitle' : 'section'}>{total}</Text>
       </Stack>
-      {figure.parts.length > 1 && (
-        <Stack gap={10} style={styles.parts}>
-          {figure.parts.map(({ name, amountKrw, formula }) => (
-            <View accessible key={name}>
-              <FactRow label={t(`compare.parts.${name}`)} value={won(amountKrw)} />
-              {formula && <Text step="caption">{describeFormula(formula, words)}</Text>}
-            </View>
-          ))}
-          {footnote !== undefined && <Text step="caption">{footnote}</Text>}
-        </Stack>
-      )}
+
+      <Stack gap={10} style={styles.parts}>
+        {figure.parts.map(({ name, amountKrw, formula }) => (
+          <View accessible key={name}>
+            <FactRow label={t(`compare.parts.${name}`)} value={won(amountKrw)} />
+            {formula && <Text step="caption">{describeFormula(formula, words)}</Text>}
+          </View>
+        ))}
+        {footnote !== undefined && <Text step="caption">{footnote}</Text>}
+      </Stack>
     </View>
   );
 }

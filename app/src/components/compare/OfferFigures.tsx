@@ -12,7 +12,7 @@ import {
 } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 
-import { useWords } from '../../i18n/words';
+import { useWords, type Words } from '../../i18n/words';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { FigureCard } from './FigureCard';
@@ -30,15 +30,25 @@ interface Props {
 /** What an offer really comes to, with the arithmetic. */
 export function OfferFigures(props: Props): ReactElement {
   const { request, offererRole, terms, viewer = 'offerer' } = props;
-  const { t } = useWords();
+  const words = useWords();
   return (
     <Stack>
-      <FigureCard isMain figure={honestFigure(request, terms, props.ratePct)} viewer={viewer} />
+      <FigureCard
+        isMain
+        figure={honestFigure(request, terms, props.ratePct)}
+        viewer={viewer}
+        footnote={whyNothingIsAdded(props, words)}
+      />
       {request.category === 'phone' && <FigureCard figure={twoYearCost(terms)} />}
       {isApartment(request) && <Fee request={request} terms={terms} />}
-      {isEstimate(request, { offererRole }) && <Notice>{t('compare.estimateNotice')}</Notice>}
+      {isEstimate(request, { offererRole }) && <Notice>{words.t('compare.estimateNotice')}</Notice>}
     </Stack>
   );
+}
+
+function whyNothingIsAdded({ request, offererRole }: Props, { t }: Words): string | undefined {
+  if (request.category === 'moving') return t('compare.wholePrice');
+  return offererRole === 'consumer' ? t('compare.noCommission') : undefined;
 }
 
 function Fee({

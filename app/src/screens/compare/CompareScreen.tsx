@@ -79,6 +79,12 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   const allRows = comparisonOf(request, offers, words, ratePct);
   const rows = differencesOnly ? allRows.filter(differs) : allRows;
 
+  function select({ id, status }: Offer): void {
+    if (status === 'selected' && request.dealId)
+      navigation.navigate('DealRoom', { id: request.dealId });
+    else setSelectingId(id);
+  }
+
   const above = (
     <>
       {isApartment(request) && request.aptFields.method === 'monthly' && (
@@ -94,7 +100,7 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   );
   const below = (
     <Text step="caption" style={styles.footnote}>
-      {t(rows.length > 0 ? 'compare.tapForArithmetic' : 'compare.noDifferences')}
+      {t(rows.length > 0 ? 'compare.howToRead' : 'compare.noDifferences')}
     </Text>
   );
 
@@ -108,7 +114,7 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
         below={below}
         onOpen={({ id }) => navigation.navigate('OfferDetail', { id })}
         onExplain={setExplained}
-        onSelect={({ id }) => setSelectingId(id)}
+        onSelect={select}
       />
       {explained && (
         <Sheet

@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 
 import { FactList } from '../../components/compare/FactList';
 import { OfferFigures } from '../../components/compare/OfferFigures';
+import { OfferHero } from '../../components/compare/OfferHero';
 import { SenderCard } from '../../components/compare/SenderCard';
 import { FACT_NAMES } from '../../components/compare/wording/fact';
 import { factsOf } from '../../components/compare/wording/offerFacts';
-import { RequestHeadline } from '../../components/requests/RequestHeadline';
 import { Body } from '../../components/ui/Body';
 import { Card } from '../../components/ui/Card';
 import { PushedHeader, SectionHead } from '../../components/ui/Headers';
@@ -76,6 +76,7 @@ function Details({ offer, onRefresh }: DetailsProps): ReactElement {
   return (
     <>
       <Body onRefresh={onRefresh}>
+        <OfferHero offer={offer} onOpenRequest={openRequest} />
         <SenderCard offer={offer} status={offerStatusAt(offer, request, now)} now={now} />
         <OfferFigures
           request={request}
@@ -91,10 +92,6 @@ function Details({ offer, onRefresh }: DetailsProps): ReactElement {
             </Card>
           </>
         )}
-        <SectionHead title={t('requestDetail.offer.request')} />
-        <Card onPress={openRequest}>
-          <RequestHeadline request={request} />
-        </Card>
       </Body>
       {isMine ? (
         <SenderActions offer={offer} now={now} />

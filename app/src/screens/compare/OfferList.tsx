@@ -104,7 +104,6 @@ export function OfferList(props: Props): ReactElement {
       {isOpen && arrivalCount > 0 && (
         <View aria-live="polite" style={styles.arrivals}>
           <Button
-            look="secondary"
             size="small"
             icon="bell-ring-outline"
             label={t('requestDetail.showArrivals', { count: arrivalCount })}

@@ -25,6 +25,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const now = useNow();
   const ownRequest = useOwnRequest(id);
   const received = useReceivedOffers(id);
+  const query = both(ownRequest, received);
   const closeRequest = useCloseRequest();
   const { tickedIds, toggleTick } = useTicks(received.data ?? []);
   const [overlay, setOverlay] = useState<'terms' | 'menu' | 'closing' | null>(null);
@@ -47,7 +48,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
 
   return (
     <Screen header={header}>
-      <Loaded key={id} query={both(ownRequest, received)}>
+      <Loaded key={id} query={query}>
         {([request, offers]) => (
           <>
             <OfferList
@@ -58,7 +59,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
               tickedIds={tickedIds}
               onTick={toggleTick}
               onShowTerms={() => setOverlay('terms')}
-              onRefresh={both(ownRequest, received).refetch}
+              onRefresh={query.refetch}
             />
             <RequestActions
               request={request}

@@ -1,7 +1,7 @@
 import { refusalUnlessLive } from '@naranhi/domain/offers/lifeCycle';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestSummary } from '@naranhi/domain/requests/request';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { FactList } from '../../components/compare/FactList';
@@ -16,6 +16,7 @@ import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useSelectOffer } from '../../hooks/useDeals';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import { describeRequest } from '../../utils/describeRequest';
@@ -32,7 +33,7 @@ interface Props {
 export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactElement {
   const words = useWords();
   const { t, explain } = words;
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const now = useNow();
   const isOnline = useIsOnline();
   const selectOffer = useSelectOffer();
@@ -42,7 +43,7 @@ export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactE
     try {
       const deal = await selectOffer(offer.id);
       onClose();
-      navigation.dispatch(StackActions.replace('DealRoom', { id: deal.id }));
+      leaveScreen(StackActions.replace('DealRoom', { id: deal.id }));
     } catch (error) {
       setFailure(error);
     }

@@ -1,4 +1,4 @@
-import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
+import { isEstimate } from '@naranhi/domain/comparing/ranking';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
@@ -54,9 +54,11 @@ function kindOf(request: RequestTerms, offer: Offer, { t }: Words): string | und
 /** A withdrawn offer's button still answers, so that the owner can be told why not. */
 export function SelectButton({ offer, onPress }: Props): ReactElement {
   const { t, alias } = useWords();
+  if (offer.status === 'selected')
+    return <Button label={t('compare.dealRoom')} onPress={onPress} />;
   return (
     <Button
-      look={isStanding(offer) ? 'primary' : 'secondary'}
+      look={offer.status === 'sent' ? 'primary' : 'secondary'}
       label={t('requestDetail.selecting.select')}
       spokenLabel={t('requestDetail.selecting.selectAlias', { alias: alias(offer.alias) })}
       onPress={onPress}

@@ -87,7 +87,7 @@ export function ComparisonTable(props: Props): ReactElement {
                   <View key={cell.offer.id} style={column}>
                     <TableCell
                       request={request}
-                      label={row.label}
+                      row={row}
                       cell={cell}
                       onExplain={props.onExplain}
                     />

@@ -1,4 +1,5 @@
 import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
+import { MOVING_SERVICES, type Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,24 +10,27 @@ import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import type { Cell } from '../wording/comparison';
+import type { Cell, ComparisonRow } from '../wording/comparison';
+
+/** A long message is read in full on its offer's own screen. */
+const MOST_LINES = 8;
 
 interface Props {
   request: RequestTerms;
-  /** The row's, for a screen reader. */
-  label: string;
+  row: ComparisonRow;
   cell: Cell;
-  onExplain(offer: Cell['offer']): void;
+  onExplain(offer: Offer): void;
 }
 
-export function TableCell({ request, label, cell, onExplain }: Props): ReactElement {
+export function TableCell({ request, row, cell, onExplain }: Props): ReactElement {
   const words = useWords();
   const { offer, fact, distanceKrw } = cell;
-  const text = fact?.text ?? words.t('common.none');
+  const isService = MOVING_SERVICES.some((service) => service === row.name);
+  const text = fact?.text ?? words.t(isService ? 'compare.notIncluded' : 'common.none');
   const isAmount = fact?.amountKrw !== undefined;
   const isBest = distanceKrw === 0;
   const standing = describeStanding(request, cell, words);
-  const spoken = [words.alias(offer.alias), label, text, standing, fact?.note]
+  const spoken = [words.alias(offer.alias), row.label, text, standing, fact?.note]
     .filter(Boolean)
     .join(', ');
 
@@ -79,9 +83,6 @@ export function TableCell({ request, label, cell, onExplain }: Props): ReactElem
     </View>
   );
 }
-
-/** A long message is read in full on its offer's own screen. */
-const MOST_LINES = 8;
 
 /** A word for the best value, or else the distance from it. */
 function describeStanding(

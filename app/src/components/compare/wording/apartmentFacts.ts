@@ -27,7 +27,7 @@ export function apartmentFacts(request: ApartmentTerms, terms: OfferTerms, words
   return {
     [request.aptFields.method === 'sale' ? 'price' : 'deposit']: priced(priceKrw, priceOverKrw),
     rent: monthlyRentKrw === undefined ? undefined : priced(monthlyRentKrw, rentOverKrw),
-    ...feeFacts(request, terms, words),
+    commission: commissionFact(request, terms, words),
     ...(proposedFlat && flatFacts(request, proposedFlat, words)),
     visits: visitsFact(terms, words),
   };
@@ -52,21 +52,19 @@ function warning(note: string): Remark {
   return { note, isWarning: true };
 }
 
-function feeFacts(request: ApartmentTerms, terms: OfferTerms, words: Words): Facts {
-  const { t } = words;
+function commissionFact(request: ApartmentTerms, terms: OfferTerms, words: Words): Fact {
+  const { t, won } = words;
   const fee = feeOn(request, terms);
-  if (!fee) return { commission: { text: t('common.none'), amountKrw: 0, best: 'lowest' } };
+  if (!fee) return { text: t('common.none'), amountKrw: 0, best: 'lowest' };
 
-  const { legal, isLimitedByLaw } = fee;
-  const quote = { rate: terms.commissionPct, limit: describeLimit(legal, words) };
-  return {
-    commission: {
-      ...figureFact(commission(request, terms), words, 'lowest'),
-      note: t(isLimitedByLaw ? 'compare.notes.limited' : 'compare.notes.quoted', quote),
-      isWarning: isLimitedByLaw,
-    },
-    legalMaximum: amountFact(legal.feeKrw + vatOn(legal.feeKrw), words),
-  };
+  const { legal } = fee;
+  const rate = terms.commissionPct;
+  const remark = fee.isLimitedByLaw
+    ? warning(t('compare.notes.limited', { rate, limit: describeLimit(legal, words) }))
+    : {
+        note: t('compare.notes.quoted', { rate, maximum: won(legal.feeKrw + vatOn(legal.feeKrw)) }),
+      };
+  return { ...figureFact(commission(request, terms), words, 'lowest'), ...remark };
 }
 
 /** The legal rate, or the ceiling in won where that is what counts. */

@@ -23,7 +23,7 @@ export const FACT_NAMES = [
   'deposit',
   'rent',
   'commission',
-  'legalMaximum',
+
   'flat',
   'area',
   'available',

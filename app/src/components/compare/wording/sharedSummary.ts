@@ -1,9 +1,9 @@
-import { isStanding } from '@naranhi/domain/comparing/ranking';
+import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 
 import type { Words } from '../../../i18n/words';
-import { describeRequest } from '../../../utils/describeRequest';
+import { describeRequest, dotted } from '../../../utils/describeRequest';
 import { labelOf, MAIN_AMOUNTS } from './fact';
 import { factsOf } from './offerFacts';
 import { readingOf } from './reading';
@@ -19,11 +19,10 @@ export function sharedSummary(
     const facts = factsOf(request, offer, words, ratePct);
     const lines = MAIN_AMOUNTS.flatMap((name) => {
       const fact = facts[name];
-      if (!fact) return [];
-      const line = `${labelOf(name, words)}: ${fact.text}`;
-      return fact.note ? `${line} (${fact.note})` : line;
+      return fact ? `${labelOf(name, words)}: ${fact.text}` : [];
     });
-    return [words.alias(offer.alias), ...lines].join('\n');
+    const kind = isEstimate(request, offer) && words.t('compare.estimate');
+    return [dotted(words.alias(offer.alias), kind), ...lines].join('\n');
   };
 
   return [

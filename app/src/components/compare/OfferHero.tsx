@@ -1,0 +1,41 @@
+import type { OfferDetail } from '@naranhi/domain/offers/offer';
+import type { ReactElement } from 'react';
+
+import { useWords } from '../../i18n/words';
+import { describeRequest, dotted } from '../../utils/describeRequest';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { summariseOffer } from './wording/offerSummary';
+
+interface Props {
+  offer: OfferDetail;
+  onOpenRequest(): void;
+}
+
+/** The request that an offer answers, with the price offered. */
+export function OfferHero({ offer, onOpenRequest }: Props): ReactElement {
+  const words = useWords();
+  const { title, detail } = describeRequest(offer.request, words);
+  const { price, qualifier } = summariseOffer(offer.request, offer, words);
+  return (
+    <Card look="hero" onPress={onOpenRequest}>
+      <Row>
+        <Stack grow gap={2}>
+          <Text step="section" color="onPrimary">
+            {title}
+          </Text>
+          <Text color="onPrimarySoft" numberOfLines={2}>
+            {detail}
+          </Text>
+        </Stack>
+        <Icon name="chevron-right" size={24} color="onPrimarySoft" />
+      </Row>
+      <Row>
+        <Badge tone="waiting" label={dotted(price, qualifier)} />
+      </Row>
+    </Card>
+  );
+}
