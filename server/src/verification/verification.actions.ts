@@ -47,7 +47,7 @@ export function apply(
         decidedAt: null,
       });
       await work.users.save({ ...user, verification: 'pending' });
-      await refreshQueue(work);
+      refreshQueue(work);
     });
     return verificationView(found(await work.verifications.find(id)));
   });
@@ -82,7 +82,7 @@ export function decide(core: Core, id: string, decision: Decision): Promise<Veri
       link: { to: 'verification' },
       values: decision.reason === null ? undefined : { reason: decision.reason },
     });
-    await refreshQueue(work);
+    refreshQueue(work);
     return verificationView(decided);
   });
 }
@@ -116,11 +116,9 @@ export async function removeVerificationOf(work: Work, userId: string): Promise<
   if (!application) return;
   await work.verifications.remove(application.id);
   await detachUploads(work, [application.uploadId]);
-  if (application.status === 'pending') await refreshQueue(work);
+  if (application.status === 'pending') refreshQueue(work);
 }
 
-async function refreshQueue(work: Work): Promise<void> {
-  for (const userId of await work.users.idsWithRole('moderator')) {
-    work.announce({ userId }, 'mine:changed', {});
-  }
+function refreshQueue(work: Work): void {
+  work.announce({ role: 'moderator' }, 'mine:changed', {});
 }

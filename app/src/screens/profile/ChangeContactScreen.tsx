@@ -1,4 +1,5 @@
 import { contactProof, formatPhone } from '@naranhi/domain/accounts/contact';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Form, FormSection } from '../../components/form/Form';
@@ -10,15 +11,17 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useChangeContact } from '../../hooks/useProfile';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../utils/toast';
 import { ProveContact } from '../auth/ProveContact';
 
-export function ChangeContactScreen(props: ScreenProps<'ChangeContact'>): ReactElement {
-  const { kind } = props.route.params;
+export function ChangeContactScreen({ route }: ScreenProps<'ChangeContact'>): ReactElement {
+  const { kind } = route.params;
   const { t } = useWords();
+  const leave = useLeaveScreen();
   const current = useAccount().data?.[kind];
   const changeContact = useChangeContact();
   const form = useEntryForm({
@@ -30,7 +33,7 @@ export function ChangeContactScreen(props: ScreenProps<'ChangeContact'>): ReactE
     async send(proof) {
       await changeContact(proof);
       showToast(t('profile.saved'));
-      props.navigation.goBack();
+      leave(StackActions.pop());
     },
   });
 

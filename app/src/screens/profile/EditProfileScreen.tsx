@@ -1,6 +1,6 @@
 import type { Account } from '@naranhi/domain/accounts/account';
 import { namesInput } from '@naranhi/domain/profile/profile';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Form, FormSection } from '../../components/form/Form';
@@ -11,6 +11,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useRename } from '../../hooks/useProfile';
 import { useWords } from '../../i18n/words';
 import { showToast } from '../../utils/toast';
@@ -27,7 +28,7 @@ export function EditProfileScreen(): ReactElement {
 
 function NamesForm({ account }: { account: Account }): ReactElement {
   const { t } = useWords();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const rename = useRename();
   const form = useEntryForm({
     // No draft: an abandoned edit that came back would pass for the saved name.
@@ -36,7 +37,7 @@ function NamesForm({ account }: { account: Account }): ReactElement {
     async send(names) {
       await rename(names);
       showToast(t('profile.saved'));
-      navigation.goBack();
+      leave(StackActions.pop());
     },
   });
 
