@@ -3,6 +3,10 @@ export interface Point {
   lng: number;
 }
 
+export interface Circle extends Point {
+  radiusKm: number;
+}
+
 export interface Bounds {
   south: number;
   north: number;
@@ -35,4 +39,9 @@ export function boundsAround({ lat, lng }: Point, radiusKm: number): Bounds {
   const up = radiusKm / KM_PER_DEGREE.lat;
   const across = radiusKm / KM_PER_DEGREE.lng;
   return { south: lat - up, north: lat + up, west: lng - across, east: lng + across };
+}
+
+/** Five decimals of a degree are about a metre. */
+export function toNearestMetre(degrees: number): number {
+  return Number(degrees.toFixed(5));
 }

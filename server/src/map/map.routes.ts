@@ -1,4 +1,8 @@
-// SEAM
-import type { Route } from '../http/route';
+import { mapApi } from '@naranhi/domain/map/api';
 
-export const mapRoutes: Route[] = [];
+import { type Route, route } from '../http/route';
+import { placePins } from './map.actions';
+
+export const mapRoutes: Route[] = [
+  route(mapApi.pins, (deps, { user, query }) => placePins(deps, user, query)),
+];

@@ -1,0 +1,67 @@
+import { type Bounds, KM_PER_DEGREE } from '../places/geography';
+import type { Cluster } from './pins';
+
+/** Along the longer side of the map, which makes a cell about as wide as a pin. */
+const CELLS = 7;
+const SMALLEST_CELL_KM = 0.01;
+
+/** Cells are counted from the equator and from Greenwich, so panning does not move them. */
+export interface Grid {
+  /** The size of a cell, in degrees. */
+  cell: { lat: number; lng: number };
+  /** The visible area, widened to whole cells. */
+  bounds: Bounds;
+}
+
+export function gridOver({ south, north, west, east }: Bounds): Grid {
+  const sideKm = Math.max((north - south) * KM_PER_DEGREE.lat, (east - west) * KM_PER_DEGREE.lng);
+  const cellKm = nextStepUp(Math.max(sideKm / CELLS, SMALLEST_CELL_KM));
+  const cell = { lat: cellKm / KM_PER_DEGREE.lat, lng: cellKm / KM_PER_DEGREE.lng };
+  return {
+    cell,
+    bounds: {
+      south: Math.floor(south / cell.lat) * cell.lat,
+      north: Math.ceil(north / cell.lat) * cell.lat,
+      west: Math.floor(west / cell.lng) * cell.lng,
+      east: Math.ceil(east / cell.lng) * cell.lng,
+    },
+  };
+}
+
+/** Sizes come in two steps to a zoom level, so a slight zoom leaves the clusters as they are. */
+function nextStepUp(size: number): number {
+  return 2 ** (Math.ceil(Math.log2(size) * 2) / 2);
+}
+
+/** Joins the clusters of neighbouring cells wherever their markers would cover each other. */
+export function joinOverlapping<Group extends Cluster>(groups: Group[], { cell }: Grid): Group[] {
+  // A marker is wider than it is tall.
+  const overlap = (one: Cluster, other: Cluster): boolean =>
+    Math.abs(one.lng - other.lng) < cell.lng * 0.7 &&
+    Math.abs(one.lat - other.lat) < cell.lat * 0.5;
+
+  function add(placed: Group[], group: Group): Group[] {
+    const covered = placed.find((other) => overlap(group, other));
+    if (!covered) return [...placed, group];
+    // The joined cluster stands somewhere new, where it may cover another.
+    const others = placed.filter((other) => other !== covered);
+    return add(others, join(covered, group));
+  }
+  return groups.reduce(add, []);
+}
+
+function join<Group extends Cluster>(one: Group, other: Cluster): Group {
+  const count = one.count + other.count;
+  return {
+    ...one,
+    count,
+    lat: (one.lat * one.count + other.lat * other.count) / count,
+    lng: (one.lng * one.count + other.lng * other.count) / count,
+    bounds: {
+      south: Math.min(one.bounds.south, other.bounds.south),
+      north: Math.max(one.bounds.north, other.bounds.north),
+      west: Math.min(one.bounds.west, other.bounds.west),
+      east: Math.max(one.bounds.east, other.bounds.east),
+    },
+  };
+}
