@@ -1,0 +1,151 @@
+import { offersApi } from '@naranhi/domain/offers/api';
+import { requestsApi } from '@naranhi/domain/requests/api';
+import {
+  inDays,
+  monthly,
+  phoneOffer,
+  phoneRequest,
+  sellRequest,
+} from '@naranhi/domain/test/builders';
+import { activeDeal, requestWithOffers } from '@naranhi/domain/test/steps';
+import { screen } from '@testing-library/react-native';
+
+import { clearPersonalStores } from '../../src/stores/persisted';
+import { market } from '../support/market';
+import { openApp, tap, type } from '../support/openApp';
+
+beforeEach(clearPersonalStores);
+
+/** Posts a request, and opens Send offer on it from the top of Browse. */
+async function startOffer(role = 'phone_seller', terms = phoneRequest(), details = {}) {
+  const { owner, request } = await requestWithOffers(market, { terms, offers: [] });
+  await openApp(await market.person(role, details));
+  await tap('Browse', 'tab');
+  await tap(new RegExp(request.ownerAlias));
+  await tap('Send offer');
+  await screen.findByText('Your terms');
+  return {
+    edit: (body) => owner.call(requestsApi.edit, { id: request.id, body }),
+    received: async () => (await owner.call(offersApi.received, { id: request.id })).items,
+  };
+}
+
+async function typeContract() {
+  await type('Device price', '30만');
+  await type('Monthly fee', '65,000');
+  await type('Contract length', '24');
+}
+
+async function send() {
+  await tap('Send offer');
+  await screen.findByText('Withdraw offer');
+}
+
+test("a phone's total follows the typing", async () => {
+  await startOffer();
+
+  await typeContract();
+
+  expect(screen.getByText('₩300,000 + ₩65,000 × 24')).toBeVisible();
+  expect(screen.getAllByText('₩1,860,000')[0]).toBeVisible();
+});
+
+test('Browse marks a request once I have answered it', async () => {
+  await startOffer();
+  await typeContract();
+  await send();
+
+  await tap('Back');
+  await tap('Back');
+
+  expect(await screen.findByText('You offered')).toBeVisible();
+});
+
+test('an offer left unsent is there on coming back', async () => {
+  await startOffer();
+  await typeContract();
+  await tap('Back');
+
+  await tap('Send offer');
+
+  expect(await screen.findByLabelText('Device price')).toHaveDisplayValue('30만');
+});
+
+test('a sender is shown the new terms of a request that was edited meanwhile', async () => {
+  const request = await startOffer();
+  await typeContract();
+  await request.edit(phoneRequest({}, { notes: 'Silver only' }));
+
+  await tap('Send offer');
+
+  expect(await screen.findByText('Silver only')).toBeOnTheScreen();
+  expect(await request.received()).toEqual([]);
+});
+
+test('after an edit, the typing that still applies can be sent', async () => {
+  const request = await startOffer('consumer', sellRequest(monthly()));
+  await type('Deposit', '9억');
+  await type('Monthly rent', '150만');
+  await request.edit(sellRequest({ method: 'jeonse' }));
+  await tap('Send offer');
+  await tap('Back to my offer');
+
+  await send();
+
+  expect(await request.received()).toMatchObject([{ priceKrw: 900_000_000 }]);
+});
+
+test('removing one visit time keeps the other', async () => {
+  const request = await startOffer('agent', sellRequest());
+  const date = inDays(3);
+  await type('Price', '12억');
+  await type('Commission', '0.4');
+  await tap('Add a visit time');
+  await tap('Add a visit time');
+  await tap(/^Visit 2/);
+  await type('Date picker', date);
+  await tap('Evening', 'radio');
+
+  await tap('Clear Visit 1');
+  await send();
+
+  expect(await request.received()).toMatchObject([{ visitTimes: [{ date, time: 'evening' }] }]);
+});
+
+test('a rejected professional cannot send, and is offered another application', async () => {
+  await startOffer('phone_seller', phoneRequest(), { verification: 'rejected' });
+
+  expect(screen.getByRole('button', { name: 'Send offer' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'See why and apply again' })).toBeEnabled();
+});
+
+test('a filter narrows Browse, and is counted on its button', async () => {
+  await requestWithOffers(market, { offers: [] });
+  await openApp(await market.person('phone_seller'));
+  await tap('Browse', 'tab');
+  await tap('Filters');
+
+  await type('Model', 'Nokia 3310');
+  await tap('Show requests');
+
+  expect(await screen.findByText('Nothing fits these filters')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Filters: 1 in use' })).toBeVisible();
+});
+
+test('a declined offer says why', async () => {
+  const { senders } = await activeDeal(market, { offers: [phoneOffer(), phoneOffer()] });
+
+  await openApp(senders[1]);
+
+  expect(await screen.findByText('Another offer was selected')).toBeVisible();
+});
+
+test('a selected offer in My offers leads to its deal room', async () => {
+  const { sender } = await activeDeal(market);
+  await openApp(sender);
+  await tap('See all: Latest offers');
+
+  await tap(/Open the deal room/);
+
+  expect(await screen.findByRole('heading', { name: 'Deal room' })).toBeVisible();
+});
