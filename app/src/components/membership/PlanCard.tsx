@@ -46,7 +46,7 @@ export function PlanCard({ membership }: { membership: Membership }): ReactEleme
 
 function whatComesNext({ plusUntil, slots }: Membership, { t, longDay, time }: Words): string {
   if (plusUntil) {
-    return t('membership.untilTime', { date: longDay(seoulDay(plusUntil)), time: time(plusUntil) });
+    return t('membership.runsUntil', { date: longDay(seoulDay(plusUntil)), time: time(plusUntil) });
   }
   if (slots.limit === 0) return t('membership.slots.none');
   if (!slots.nextFreeAt) return t('membership.slots.allFree');

@@ -3,11 +3,11 @@ import type { QueuedPlusRequest } from '@naranhi/domain/membership/membership';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
+import { DecisionButtons } from '../console/DecisionButtons';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconDisc } from '../ui/Icon';
-import { Divider, Row, Stack } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -46,26 +46,13 @@ export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): Re
         <Badge label={t('membership.queue.openRequests', { count: request.openRequestCount })} />
         <Badge label={t('membership.queue.joined', { date: day(seoulDay(request.joinedAt)) })} />
       </Row>
-      <Divider />
-      <Row>
-        <Button
-          grow
-          needsNetwork
-          look="secondary"
-          size="small"
-          label={t('membership.queue.decline')}
-          spokenLabel={`${t('membership.queue.decline')}: ${alias}`}
-          onPress={onDecline}
-        />
-        <Button
-          grow
-          needsNetwork
-          size="small"
-          label={t('membership.queue.grant')}
-          spokenLabel={`${t('membership.queue.grant')}: ${alias}`}
-          onPress={onGrant}
-        />
-      </Row>
+      <DecisionButtons
+        subject={alias}
+        refuseLabel={t('membership.queue.decline')}
+        acceptLabel={t('membership.queue.grant')}
+        onRefuse={onDecline}
+        onAccept={onGrant}
+      />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { NextPage } from '../../components/ui/PagedList';
 import { Sheet } from '../../components/ui/Sheet';
 import { Stack } from '../../components/ui/Stack';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembership, useOnFreeSlot } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { useCloseRequest, useMyRequests } from '../../hooks/useRequests';
@@ -28,6 +29,7 @@ export function LimitSheet({ onSlotFreed, onClose }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
   const now = useNow();
+  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const membership = useMembership();
   const requests = useMyRequests('open');
@@ -51,6 +53,7 @@ export function LimitSheet({ onSlotFreed, onClose }: Props): ReactElement {
         detail={`${t('refusals.request_limit')}\n${t('membership.limit.draftSaved')}`}
         onClose={onClose}
       >
+        {!isOnline && <Notice icon="cloud-off-outline">{t('common.offlineAction')}</Notice>}
         <Loaded query={both(membership, requests)}>
           {([{ slots }, open]) =>
             slots.limit === 0 ? (
