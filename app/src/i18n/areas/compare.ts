@@ -36,7 +36,6 @@ export const compare = strings({
       deposit: 'Deposit',
       rent: 'Monthly rent',
       commission: 'Commission with VAT',
-
       flat: 'Proposed flat',
       area: 'Exclusive area',
       available: 'Available from',
@@ -174,7 +173,6 @@ export const compare = strings({
       deposit: '보증금',
       rent: '월세',
       commission: '중개보수 (부가세 포함)',
-
       flat: '제안 매물',
       area: '전용면적',
       available: '입주 가능일',
@@ -241,7 +239,7 @@ export const compare = strings({
       raise: '환산율 올리기',
       tie: '{{rate}}%에서 동일',
       eitherSide: '더 낮으면 {{below}} 유리\n더 높으면 {{above}} 유리',
-      noTie: '{{min}}%부터 {{max}}%까지 가장 유리한 제안이 바뀌지 않아요.',
+      noTie: '{{min}}~{{max}}% 사이에는 공동 1위가 되는 환산율이 없어요.',
     },
     readings: {
       tooFew: '남은 제안이 두 개보다 적어서 비교할 수 없어요.',

@@ -37,7 +37,7 @@ export const requestDetail = strings({
     card: {
       new: 'New',
       estimate: 'agent’s estimate',
-      bid: 'firm bid',
+      bid: 'direct bid',
       aMonth: 'a month, in effect',
       estimateAMonth: 'a month, estimated',
       inTotal: 'in total',
@@ -53,7 +53,6 @@ export const requestDetail = strings({
       title: 'Offer',
       myTitle: 'My offer',
       terms: 'Terms',
-
       name: 'Name',
       phone: 'Phone',
       noDeals: 'No completed deals yet',
@@ -135,7 +134,6 @@ export const requestDetail = strings({
       title: '제안',
       myTitle: '내 제안',
       terms: '제안 조건',
-
       name: '이름',
       phone: '전화번호',
       noDeals: '완료한 거래 없음',

@@ -23,7 +23,6 @@ export const FACT_NAMES = [
   'deposit',
   'rent',
   'commission',
-
   'flat',
   'area',
   'available',
