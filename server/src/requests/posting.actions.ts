@@ -110,7 +110,9 @@ export function editRequest(
     const ownerAlias = `${ownerWord(terms)} #${readAlias(request.ownerAlias).number}`;
     // Saving the same terms again must not turn away an offer that is being written.
     const version = request.version + (isDeepStrictEqual(terms, request.terms) ? 0 : 1);
-    await work.requests.save({ ...request, terms, autoRepost, ownerAlias, version });
+    const edited = { ...request, terms, autoRepost, ownerAlias, version };
+    await work.requests.save(edited);
+    await announceMatches(work, edited, request.terms);
     return readOwnRequest(work, id);
   });
 }
