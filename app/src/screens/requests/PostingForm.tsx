@@ -29,15 +29,17 @@ export function PostingForm(props: Props): ReactElement {
   const postRequest = usePostRequest();
   const [isAtLimit, setIsAtLimit] = useState(false);
   const form = useRequestForm({ category, initial, requestId: repostOf, send });
+  // The sheet explains the limit. A notice would outlast it, and still be there after an upgrade.
+  const failure = isRefusal(form.failure, 'request_limit') ? undefined : form.failure;
 
   async function send(input: RequestInput, idempotencyKey: string): Promise<void> {
     try {
       const { id } = await postRequest({ ...input, repostOf }, idempotencyKey);
       showToast(t('requests.posted'));
       leave(StackActions.replace('RequestDetail', { id }));
-    } catch (failure) {
-      setIsAtLimit(isRefusal(failure, 'request_limit'));
-      throw failure;
+    } catch (error) {
+      setIsAtLimit(isRefusal(error, 'request_limit'));
+      throw error;
     }
   }
 
@@ -49,7 +51,7 @@ export function PostingForm(props: Props): ReactElement {
   return (
     <>
       <RequestFormBody
-        form={form}
+        form={{ ...form, failure }}
         intro={props.intro}
         sendLabel={t('requests.post')}
         blockedBy={props.blockedBy}
