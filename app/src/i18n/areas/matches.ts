@@ -1,3 +1,72 @@
 import { strings } from '../strings';
 
-export const matches = strings({ en: {}, ko: {} });
+/** Keyed by the category of the user's own request. */
+export const matches = strings({
+  en: {
+    title: 'Matches',
+    apt_find: {
+      title: 'Matching listings',
+      count_zero: 'None yet. We will tell you when one is posted.',
+      count_one: '{{count}} home meets all your conditions',
+      count_other: '{{count}} homes meet all your conditions',
+      intro: 'Each meets all your conditions. Open one to send its owner a direct offer.',
+      none: 'No matching listings yet',
+      noneDetail: 'We will tell you as soon as a home that fits is posted.',
+    },
+    apt_sell: {
+      title: 'Matching seekers',
+      count_zero: 'None yet',
+      count_one: '{{count}} seeker wants a home like yours',
+      count_other: '{{count}} seekers want a home like yours',
+      intro: 'Your home meets all their conditions. Open one to send a direct offer.',
+      none: 'No matching seekers yet',
+      noneDetail: 'People who look for a home like yours will be listed here.',
+    },
+    browse: 'Browse all requests',
+    fit: {
+      metres: '{{metres}} m from the centre',
+      kilometres: '{{km}} km from the centre',
+      underBudget: '{{amount}} under budget',
+      atBudget: 'Within budget',
+      underRent: 'Rent {{amount}} lower',
+      atRent: 'Within the rent',
+      larger: '{{area}} m² larger',
+      sameArea: 'Just the size',
+      early_zero: 'Ready on the day',
+      early_one: 'Ready {{count}} day early',
+      early_other: 'Ready {{count}} days early',
+    },
+  },
+  ko: {
+    title: '매칭',
+    apt_find: {
+      title: '조건에 맞는 매물',
+      count_zero: '아직 없어요. 올라오면 알려 드릴게요.',
+      count_other: '내 조건에 모두 맞는 매물 {{count}}건',
+      intro: '내 조건에 모두 맞는 매물이에요. 눌러서 집주인에게 직접 제안해 보세요.',
+      none: '조건에 맞는 매물이 아직 없어요',
+      noneDetail: '맞는 매물이 올라오면 바로 알려 드릴게요.',
+    },
+    apt_sell: {
+      title: '이런 집을 찾는 사람',
+      count_zero: '아직 없어요',
+      count_other: '내 집과 조건이 맞는 요청 {{count}}건',
+      intro: '내 집이 조건에 모두 맞는 요청이에요. 눌러서 직접 제안해 보세요.',
+      none: '이런 집을 찾는 사람이 아직 없어요',
+      noneDetail: '조건이 맞는 요청이 올라오면 여기에 보여요.',
+    },
+    browse: '모든 요청 둘러보기',
+    fit: {
+      metres: '중심에서 {{metres}}m',
+      kilometres: '중심에서 {{km}}km',
+      underBudget: '예산보다 {{amount}} 낮아요',
+      atBudget: '예산에 맞아요',
+      underRent: '월세 {{amount}} 낮아요',
+      atRent: '월세가 맞아요',
+      larger: '{{area}}㎡ 더 넓어요',
+      sameArea: '면적이 맞아요',
+      early_zero: '입주일이 맞아요',
+      early_other: '{{count}}일 먼저 입주 가능',
+    },
+  },
+});
