@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import express from 'express';
 import Metro from 'metro';
@@ -11,6 +11,8 @@ const { resolve } = createRequire(import.meta.url);
 /** What a phone has built in or bundled, by the address that the page asks for it at. */
 const STATIC_FOLDERS = {
   '/': dirname(resolve('../preview/page/index.html')),
+  '/map': join(import.meta.dirname, '../../app/generated/seoul/assets/map'),
+  '/maplibre': dirname(resolve('maplibre-gl/dist/maplibre-gl.mjs')),
   '/fonts/roboto': dirname(resolve('@fontsource/roboto')),
   '/fonts/noto-sans-kr': dirname(resolve('@fontsource/noto-sans-kr')),
   '/fonts/icons': dirname(

@@ -6,7 +6,7 @@ import { chooseDataFolder, ROOT } from './dataFolder';
 
 try {
   await buildSeoul({
-    dataFolder: chooseDataFolder(process.env.SEOUL_DATA_DIR, resolve(ROOT, '../shared/seoul')),
+    dataFolder: chooseDataFolder(process.env.SEOUL_DATA_DIR),
     outputFolder: resolve(ROOT, 'app/generated/seoul'),
     report: console.log,
   });

@@ -6,10 +6,14 @@
     <title>Naranhi</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="fonts.css" />
+    <link rel="stylesheet" href="maplibre/maplibre-gl.css" />
     <link rel="stylesheet" href="phone.css" />
   </head>
   <body>
     <main id="app"></main>
+    <script>
+      window.importMapLibre = () => import('./maplibre/maplibre-gl.mjs');
+    </script>
     <script src="app.js"></script>
   </body>
 </html>

@@ -1,2 +1,2 @@
-// SEAM
-export const location = {};
+// The geolocation library runs in a browser as it is.
+export { location } from '../../../app/src/device/location';

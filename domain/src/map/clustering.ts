@@ -1,9 +1,12 @@
-import { type Bounds, KM_PER_DEGREE } from '../places/geography';
+import { type Bounds, type Circle, distanceKm, KM_PER_DEGREE } from '../places/geography';
 import type { Cluster } from './pins';
 
 /** Along the longer side of the map, which makes a cell about as wide as a pin. */
 const CELLS = 7;
 const SMALLEST_CELL_KM = 0.01;
+
+/** The smallest radius that Browse searches. */
+export const SPOT_RADIUS_KM = 0.1;
 
 /** Cells are counted from the equator and from Greenwich, so panning does not move them. */
 export interface Grid {
@@ -64,4 +67,15 @@ function join<Group extends Cluster>(one: Group, other: Cluster): Group {
       east: Math.max(one.bounds.east, other.bounds.east),
     },
   };
+}
+
+/** The smallest circle around a cluster's bounds. */
+export function circleAround({ bounds: { south, north, west, east } }: Cluster): Circle {
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return { ...centre, radiusKm: distanceKm(centre, { lat: north, lng: east }) };
+}
+
+/** Too tight for zooming to part, and well within what a search of `SPOT_RADIUS_KM` finds. */
+export function isOneSpot({ radiusKm }: Circle): boolean {
+  return radiusKm < SPOT_RADIUS_KM * 0.8;
 }

@@ -1,6 +1,6 @@
 import type { District } from './districts';
 import type { Border, Place, Ring } from './gazetteer';
-import { distanceKm, type Point } from './geography';
+import { type Bounds, distanceKm, type Point } from './geography';
 
 /** Null outside Seoul. */
 export function districtAt(borders: Border[], point: Point): District | null {
@@ -26,4 +26,15 @@ export function nearest(places: Place[], point: Point): Place | undefined {
     if (!best || distanceKm(point, place) < distanceKm(point, best)) best = place;
   }
   return best;
+}
+
+export function boundsOf({ rings }: Border): Bounds {
+  const lngs = rings.flat().map(([lng]) => lng);
+  const lats = rings.flat().map(([, lat]) => lat);
+  return {
+    south: Math.min(...lats),
+    north: Math.max(...lats),
+    west: Math.min(...lngs),
+    east: Math.max(...lngs),
+  };
 }

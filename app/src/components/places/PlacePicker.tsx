@@ -1,13 +1,104 @@
-// SEAM
-import type { AptFields } from '@naranhi/domain/requests/apartment';
+import { reason } from '@naranhi/domain/api/refusal';
+import type { Place } from '@naranhi/domain/places/gazetteer';
+import { type Point, toNearestMetre } from '@naranhi/domain/places/geography';
+import {
+  isListed,
+  pickCentreAt,
+  type PickedPlace,
+  pickHomeAt,
+  pickPlace,
+  pinAt,
+} from '@naranhi/domain/places/picking';
+import { type ReactElement, useState } from 'react';
 
-export type PickedPlace = Pick<AptFields, 'complexName' | 'address' | 'district' | 'lat' | 'lng'>;
+import { gazetteer } from '../../config/seoul';
+import { useMapFocus } from '../../hooks/useMapFocus';
+import { useWords } from '../../i18n/words';
+import { showToast } from '../../utils/toast';
+import { Input } from '../form/Input';
+import { MapButton } from '../map/MapButton';
+import { MapFrame } from '../map/MapFrame';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { PlaceSearchButton } from './PlaceSearchButton';
+import { PlaceSearchSheet } from './PlaceSearchSheet';
+import { usePlaceScene } from './usePlaceScene';
 
-export function PlacePicker(_props: {
+export type { PickedPlace };
+
+interface Props {
   purpose: 'sell' | 'find';
   place: PickedPlace | null;
   radiusKm?: number;
   onChange(place: PickedPlace): void;
-}): null {
-  return null;
+}
+
+export function PlacePicker({ purpose, place, radiusKm, onChange }: Props): ReactElement {
+  const { t, explain } = useWords();
+  const scene = usePlaceScene(place, radiusKm);
+  const { focus, lookAt, lookAtDevice } = useMapFocus(scene.focus);
+  const [isSearching, setIsSearching] = useState(false);
+  const [nameAwaitingPin, setNameAwaitingPin] = useState<string>();
+  const typedName = purpose === 'sell' && place ? unlistedNameOf(place) : nameAwaitingPin;
+
+  function placeAt(point: Point): PickedPlace | null {
+    if (purpose === 'find') return pickCentreAt(gazetteer, point);
+    // A complex that is missing from the list must not turn into its listed neighbour.
+    return typedName ? pinAt(gazetteer, point, typedName) : pickHomeAt(gazetteer, point);
+  }
+
+  function pickOnMap(lat: number, lng: number): void {
+    const picked = placeAt({ lat: toNearestMetre(lat), lng: toNearestMetre(lng) });
+    if (picked) onChange(picked);
+    else showToast(explain(reason('outside_seoul')), 'error');
+  }
+
+  function pickFromSearch(found: Place): void {
+    // A seller needs a building, so a district or a station only shows where to tap.
+    if (purpose === 'sell' && found.kind !== 'complex') lookAt(found);
+    else onChange(pickPlace(found));
+  }
+
+  function typeName(name: string): void {
+    if (place) onChange(pinAt(gazetteer, place, name) ?? { ...place, complexName: name });
+    else setNameAwaitingPin(name);
+  }
+
+  async function centreOnDevice(): Promise<void> {
+    if (!(await lookAtDevice())) showToast(t('places.noLocation'), 'error');
+  }
+
+  return (
+    <Stack>
+      <PlaceSearchButton
+        label={t(`places.searchFor.${purpose}`)}
+        place={place}
+        onPress={() => setIsSearching(true)}
+      />
+      <Text step="caption">{t(`places.hints.${typedName ? 'pin' : purpose}`)}</Text>
+      <MapFrame {...scene} focus={focus} onPick={pickOnMap}>
+        <MapButton icon="crosshairs-gps" label={t('places.myLocation')} onPress={centreOnDevice} />
+      </MapFrame>
+      {typedName !== undefined && (
+        <Stack gap={6}>
+          <Text step="capitals" color="control">
+            {t('places.complexName')}
+          </Text>
+          <Input label={t('places.complexName')} value={typedName} onChangeText={typeName} />
+        </Stack>
+      )}
+      {isSearching && (
+        <PlaceSearchSheet
+          title={t(`places.searchFor.${purpose}`)}
+          onPick={pickFromSearch}
+          onNotListed={purpose === 'sell' ? typeName : undefined}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function unlistedNameOf(place: PickedPlace): string | undefined {
+  return isListed(gazetteer, place) ? undefined : place.complexName;
 }

@@ -1,6 +1,138 @@
-// SEAM
+import { groupDigits } from '@naranhi/domain/common/money';
+import { circleAround, isOneSpot } from '@naranhi/domain/map/clustering';
+import type { Cluster, Pin } from '@naranhi/domain/map/pins';
+import type { District } from '@naranhi/domain/places/districts';
+import type { Place } from '@naranhi/domain/places/gazetteer';
+import {
+  type Bounds,
+  boundsAround,
+  type Point,
+  SEOUL_BOUNDS,
+} from '@naranhi/domain/places/geography';
+import { boundsOf } from '@naranhi/domain/places/locate';
 import type { BrowseFilters } from '@naranhi/domain/requests/browse';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
-export function BrowseMap(_props: { filters: BrowseFilters }): null {
-  return null;
+import { MapButton } from '../../components/map/MapButton';
+import { MapFrame } from '../../components/map/MapFrame';
+import { MapStatus } from '../../components/map/MapStatus';
+import { ClusterPin, PricePin } from '../../components/map/Pins';
+import { PlaceSearchSheet } from '../../components/places/PlaceSearchSheet';
+import { gazetteer } from '../../config/seoul';
+import type { MapMarker } from '../../device/MapView';
+import { usePins } from '../../hooks/usePins';
+import { useWords } from '../../i18n/words';
+import { describePrice, dotted } from '../../utils/describeRequest';
+import { ChosenListing } from './ChosenListing';
+import { SpotSheet } from './SpotSheet';
+
+const AROUND_A_PLACE_KM = 1;
+const MARGIN_AROUND_A_CLUSTER = 1.4;
+
+export function BrowseMap({ filters }: { filters: BrowseFilters }): ReactElement {
+  // Choosing another district starts the map afresh, on that district.
+  return <MapOfRequests key={filters.district} filters={filters} />;
+}
+
+function MapOfRequests({ filters }: { filters: BrowseFilters }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const [focus, setFocus] = useState(() => viewOfDistrict(filters.district));
+  const [visible, setVisible] = useState<Bounds>();
+  const [chosenId, setChosenId] = useState<string>();
+  const [spot, setSpot] = useState<Point>();
+  const [isSearching, setIsSearching] = useState(false);
+
+  const query = usePins(filters, visible);
+  const { pins = [], clusters = [] } = query.data ?? {};
+  const chosen = pins.find(({ id }) => id === chosenId);
+  const openListing = (id: string): void => navigation.navigate('Listing', { id });
+
+  function pinMarker(pin: Pin): MapMarker {
+    return {
+      // The phone's map places a marker by the size that it first had, so one that grows is new.
+      id: pin === chosen ? `${pin.id} chosen` : pin.id,
+      lat: pin.lat,
+      lng: pin.lng,
+      label: dotted(
+        t(`market.categories.${pin.category}`),
+        t(`market.methods.${pin.method}`),
+        describePrice(pin, words),
+      ),
+      view: <PricePin pin={pin} isChosen={pin === chosen} />,
+      onPress: () => setChosenId(pin.id),
+    };
+  }
+
+  function clusterMarker(cluster: Cluster): MapMarker {
+    const { lat, lng, count } = cluster;
+    return {
+      id: `${count} at ${lat} ${lng}`,
+      lat,
+      lng,
+      label: t('places.requests', { total: groupDigits(count) }),
+      view: <ClusterPin count={count} />,
+      onPress: () => openCluster(cluster),
+    };
+  }
+
+  function openCluster(cluster: Cluster): void {
+    const circle = circleAround(cluster);
+    if (isOneSpot(circle)) setSpot(circle);
+    else setFocus(boundsAround(circle, circle.radiusKm * MARGIN_AROUND_A_CLUSTER));
+  }
+
+  return (
+    <MapFrame
+      fills
+      focus={focus}
+      markers={[...clusters.map(clusterMarker), ...pins.map(pinMarker)]}
+      onPick={() => setChosenId(undefined)}
+      onSettle={setVisible}
+    >
+      <MapStatus query={query} />
+      {chosen ? (
+        <ChosenListing
+          id={chosen.id}
+          onOpen={() => openListing(chosen.id)}
+          onSendOffer={() => navigation.navigate('SendOffer', { requestId: chosen.id })}
+          onClose={() => setChosenId(undefined)}
+        />
+      ) : (
+        <MapButton
+          icon="magnify"
+          label={t('places.searchFor.find')}
+          onPress={() => setIsSearching(true)}
+        />
+      )}
+      {isSearching && (
+        <PlaceSearchSheet
+          title={t('places.searchFor.find')}
+          onPick={(place) => setFocus(viewOfPlace(place))}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+      {spot && (
+        <SpotSheet
+          spot={spot}
+          filters={filters}
+          onOpen={openListing}
+          onClose={() => setSpot(undefined)}
+        />
+      )}
+    </MapFrame>
+  );
+}
+
+function viewOfDistrict(district?: District): Bounds {
+  const border = gazetteer.borders.find((border) => border.district === district);
+  return border ? boundsOf(border) : SEOUL_BOUNDS;
+}
+
+function viewOfPlace(place: Place): Bounds {
+  return place.kind === 'district'
+    ? viewOfDistrict(place.district)
+    : boundsAround(place, AROUND_A_PLACE_KM);
 }
