@@ -6,3 +6,11 @@ Object.assign(TextInput.State, {
 });
 
 Linking.openSettings = async () => window.alert('A phone would open its settings for Naranhi.');
+
+// A browser scrolls even a clipped box to show its focused input, as in a sheet that is rising.
+function undoScrollOfClippedBox({ target }: Event): void {
+  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+document.addEventListener('scroll', undoScrollOfClippedBox, { capture: true });

@@ -25,6 +25,9 @@ export function phoneOf(page) {
     },
     sees: (shown) => expect(text(shown).first()).toBeVisible(),
     doesNotSee: (shown) => expect(text(shown)).toHaveCount(0),
+    /** The app stores its cache a moment after drawing from it. */
+    hasCached: (part) =>
+      page.waitForFunction((it) => localStorage.getItem('naranhi.cache')?.includes(it), part),
     /** As if the app were killed and opened again. */
     restart: () => page.reload(),
   };

@@ -3,9 +3,9 @@ import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
 import type { ContactInput } from '@naranhi/domain/accounts/contact';
 import type { Language } from '@naranhi/domain/common/language';
 
-import { clearCache, restoreCache } from '../api/cache';
 import { call, refreshTokens } from '../api/client';
 import { isRefusal } from '../api/failures';
+import { clearCache, restoreCache } from '../api/storedCache';
 import { device } from '../config/runtime';
 import { clearPersonalStores, restoreStores } from '../stores/persisted';
 import { usePhoneStore } from '../stores/phone.store';

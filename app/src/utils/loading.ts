@@ -21,6 +21,6 @@ export function both<First, Second>(
 }
 
 /** The server says that this is gone or not ours to see, so a cached copy is not shown either. */
-export function isWithheld({ error }: Loading<unknown>): boolean {
+export function isWithheld({ error }: { error: unknown }): boolean {
   return error instanceof Refusal && (error.status === 403 || error.status === 404);
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../../src/api/cache';
+import { clearCache } from '../../src/api/storedCache';
 import { startApp } from '../../src/startApp';
 import { usePhoneStore } from '../../src/stores/phone.store';
 import { useSessionStore } from '../../src/stores/session.store';
@@ -51,7 +51,7 @@ beforeEach(async () => {
   usePhoneStore.setState(usePhoneStore.getInitialState());
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
-  queryClient.clear();
+  await clearCache();
 });
 
-afterAll(() => queryClient.clear());
+afterAll(clearCache);

@@ -47,6 +47,8 @@ function answerEvents(socket: Socket, deps: Dependencies): void {
           .catch((error: unknown) => ({ ok: false, error: refusalFor(error, deps.log).toBody() }));
         const acknowledge = args.at(-1);
         if (typeof acknowledge === 'function') acknowledge(answer);
+        // The app reconnects with a fresh token, and sends the event again.
+        if (socket.data.tokenExpiresAt <= deps.clock.now()) socket.disconnect(true);
       });
     });
   }

@@ -1,6 +1,6 @@
 import type { Refusal } from '@naranhi/domain/api/refusal';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { isWorthRetrying } from '../../api/failures';
 import type { EntryForm } from '../../hooks/useEntryForm';
@@ -20,6 +20,7 @@ export function SubmitButton<Values extends FieldValues>(props: Props<Values>): 
   const { form, blockedBy } = props;
   const { t, explain } = useWords();
   const isOnline = useIsOnline();
+  const { isSubmitting } = useFormState({ control: form.control });
 
   function notice(): ReactElement | null {
     if (blockedBy) return <Notice icon="lock-outline">{explain(blockedBy)}</Notice>;
@@ -39,6 +40,7 @@ export function SubmitButton<Values extends FieldValues>(props: Props<Values>): 
         icon={props.icon}
         label={isWorthRetrying(form.failure) ? t('common.retry') : props.label}
         disabled={Boolean(blockedBy)}
+        isBusy={isSubmitting}
         onPress={form.submit}
       />
     </>

@@ -26,6 +26,8 @@ export interface ButtonProps {
   size?: 'bar' | 'pill' | 'small';
   icon?: IconName;
   disabled?: boolean;
+  /** Its work was started some other way. */
+  isBusy?: boolean;
   /** Disabled while offline. */
   needsNetwork?: boolean;
   /** Shares a row equally with its neighbours. */
@@ -36,14 +38,15 @@ export interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, look = 'primary', size = 'bar', icon } = props;
-  const { isBusy, press } = useBusyPress(props.onPress);
+  const own = useBusyPress(props.onPress);
+  const isBusy = own.isBusy || props.isBusy;
   const isOnline = useIsOnline();
   return (
     <Touchable
       aria-label={props.spokenLabel ?? label}
       aria-busy={isBusy}
       disabled={props.disabled || (props.needsNetwork && !isOnline)}
-      onPress={press}
+      onPress={() => !isBusy && own.press()}
       style={[styles.button, styles[look], styles[size], props.grow && styles.grow]}
     >
       {isBusy ? (

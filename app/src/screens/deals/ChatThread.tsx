@@ -1,6 +1,6 @@
 import type { Message } from '@naranhi/domain/chat/message';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MessageRow } from '../../components/chat/MessageRow';
 import { UnsentRows } from '../../components/chat/UnsentRows';
@@ -62,6 +62,8 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
           previousSentAt={newestFirst[index + 1]?.createdAt}
         />
       )}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.unsent}
       ListHeaderComponent={<UnsentRows outbox={outbox} />}
       ListFooterComponent={top()}
       onEndReached={earlier.press}
@@ -72,6 +74,12 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
   );
 }
 
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
 const styles = StyleSheet.create({
-  thread: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 12 },
+  thread: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+  gap: { height: 12 },
+  unsent: { paddingVertical: 8 },
 });
