@@ -35,6 +35,8 @@ function readGroup(group: string): number {
   const match = GROUP.exec(group);
   if (!match) return NaN;
   const [, thousands, hundreds, tens, ones = '0'] = match;
+  // "5천5000" says the thousands twice.
+  if (thousands !== undefined && Number(ones) >= 1000) return NaN;
   return (
     countOf(thousands, Number) * 1000 +
     countOf(hundreds, Number) * 100 +

@@ -29,12 +29,21 @@ test.each(['12억 5', '12억 50', '5만 5', '12억 5천원'])('%s is ambiguous',
   expect(readWon(typed)).toBe('ambiguous_amount');
 });
 
-test.each(['', '원', 'abc', '-5', '1.250', '12,5억', '12 5', '5만 3억', '1e9', '1.23456만'])(
-  '"%s" is not an amount',
-  (typed) => {
-    expect(readWon(typed)).toBe('unreadable_amount');
-  },
-);
+test.each([
+  '',
+  '원',
+  'abc',
+  '-5',
+  '1.250',
+  '12,5억',
+  '12 5',
+  '5만 3억',
+  '12억 5천 5000',
+  '1e9',
+  '1.23456만',
+])('"%s" is not an amount', (typed) => {
+  expect(readWon(typed)).toBe('unreadable_amount');
+});
 
 test.each([
   [1_250_000_000, '12억 5,000만원'],

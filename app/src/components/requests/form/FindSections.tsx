@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import type { RequestForm } from '../../../hooks/useRequestForm';
 import { useWords } from '../../../i18n/words';
 import { FormSection } from '../../form/Form';
-import { MoneyField } from '../../form/MoneyField';
 import { AreaField } from './AreaField';
 import { MethodField } from './MethodField';
+import { PriceField } from './PriceField';
 import { RegionSection } from './RegionSection';
 import { RequestDateField } from './RequestDateField';
 
@@ -19,16 +19,16 @@ export function FindSections({ form }: { form: RequestForm }): ReactElement {
       <RegionSection form={form} />
       <FormSection title={t('requests.sections.terms')}>
         <MethodField form={form} />
-        <MoneyField form={form} name="lowestPrice" label={t(`requests.lowestPrices.${method}`)} />
-        <MoneyField form={form} name="price" label={t(`requests.highestPrices.${method}`)} />
+        <PriceField form={form} name="lowestPrice" label={t(`requests.lowestPrices.${method}`)} />
+        <PriceField form={form} name="price" label={t(`requests.highestPrices.${method}`)} />
         {method === 'monthly' && (
           <>
-            <MoneyField
+            <PriceField
               form={form}
               name="preferredDeposit"
               label={t('requests.preferredDeposit')}
             />
-            <MoneyField form={form} name="rent" label={t('requests.highestRent')} />
+            <PriceField form={form} name="rent" label={t('requests.highestRent')} />
           </>
         )}
       </FormSection>

@@ -5,11 +5,11 @@ import { Platform } from 'react-native';
 import type { RequestForm } from '../../../hooks/useRequestForm';
 import { useWords } from '../../../i18n/words';
 import { FormSection } from '../../form/Form';
-import { MoneyField } from '../../form/MoneyField';
 import { TextField } from '../../form/TextField';
 import { AreaField } from './AreaField';
 import { MethodField } from './MethodField';
 import { PlaceField } from './PlaceField';
+import { PriceField } from './PriceField';
 import { RequestDateField } from './RequestDateField';
 
 // A basement floor needs the minus sign, which the number pad of iOS lacks.
@@ -36,8 +36,8 @@ export function SellSections({ form }: { form: RequestForm }): ReactElement {
       </FormSection>
       <FormSection title={t('requests.sections.terms')}>
         <MethodField form={form} />
-        <MoneyField form={form} name="price" label={t(`requests.askingPrices.${method}`)} />
-        {method === 'monthly' && <MoneyField form={form} name="rent" label={t('requests.rent')} />}
+        <PriceField form={form} name="price" label={t(`requests.askingPrices.${method}`)} />
+        {method === 'monthly' && <PriceField form={form} name="rent" label={t('requests.rent')} />}
         <RequestDateField form={form} label={t('requests.dates.apt_sell')} />
       </FormSection>
     </>
