@@ -2,12 +2,12 @@ import './webGaps';
 
 import { AppRegistry } from 'react-native';
 
+import { location } from '../../app/src/device/location';
 import { startApp } from '../../app/src/startApp';
 import { camera } from './standIns/camera';
 import { crashReports } from './standIns/crashReports';
 import { DatePicker } from './standIns/DatePicker';
 import { keychain } from './standIns/keychain';
-import { location } from './standIns/location';
 import { MapView } from './standIns/MapView';
 import { notifications } from './standIns/notifications';
 import { photoPicker } from './standIns/photoPicker';
