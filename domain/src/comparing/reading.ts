@@ -44,13 +44,13 @@ export function readOffers(
   const estimate = ranked.find((offer) => isEstimate(request, offer));
   const bid = ranked.find((offer) => !isEstimate(request, offer));
   if (bid && estimate) return reading('bidAndEstimate', bid, estimate);
-  if (figureOf(first) === figureOf(second)) return reading('level', first, second);
-  if (estimate) return reading('estimatesOnly', first, second);
 
   const [tempting = first] = orderBy(ranked, faceValue, direction);
-  return faceValue(tempting) === faceValue(first)
-    ? reading('ahead', first, second)
-    : reading('overtakes', first, tempting);
+  const onlyLooksBest =
+    faceValue(tempting) !== faceValue(first) && figureOf(tempting) !== figureOf(first);
+  if (onlyLooksBest && !estimate) return reading('overtakes', first, tempting);
+  if (figureOf(first) === figureOf(second)) return reading('level', first, second);
+  return reading(estimate ? 'estimatesOnly' : 'ahead', first, second);
 }
 
 /** What catches the eye: the rent, a contract's total, or else the price. */

@@ -50,6 +50,12 @@ test.each([
   },
 );
 
+test('a total that only looks lowest is pointed out even when the cheapest two are level', () => {
+  const offers = received(PHONE_WITH_CONDITIONS, PLAIN_PHONE, PLAIN_PHONE);
+
+  expect(readOffers(phoneRequest(), offers)).toMatchObject({ kind: 'overtakes', other: offers[0] });
+});
+
 test('the reading sets a bid beside an estimate, and never lets the estimate win', () => {
   const [estimate, bid] = received(agentOffer(), directOffer());
 

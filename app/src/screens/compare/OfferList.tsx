@@ -58,19 +58,19 @@ export function OfferList(props: Props): ReactElement {
   }
 
   const header = (
-    <Stack>
+    <Stack gap={16}>
       <RequestHero request={request} now={now} onShowTerms={props.onShowTerms} />
       {isOpen && isApartment(request) && <MatchesLink request={request} />}
       {rows.length > 0 && (
-        <View>
-          <Row spread wrap gap={0}>
+        <Stack gap={2}>
+          <Row spread wrap>
             <Text role="heading" step="section">
               {t('market.offers', { count: request.offerCount })}
             </Text>
-            <SortChips request={request} sort={sort} onChange={sortBy} />
+            {isOpen && <Text step="caption">{t('requestDetail.tickHint', COMPARED)}</Text>}
           </Row>
-          {isOpen && <Text step="caption">{t('requestDetail.tickHint', COMPARED)}</Text>}
-        </View>
+          <SortChips request={request} sort={sort} onChange={sortBy} />
+        </Stack>
       )}
     </Stack>
   );

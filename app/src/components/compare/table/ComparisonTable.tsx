@@ -10,7 +10,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { ComparisonRow } from '../wording/comparison';
 import { ColumnHead, SelectButton } from './ColumnEnds';
-import { COLUMN_GAP, columnWidthFor } from './columns';
+import { COLUMN_GAP, columnWidthFor, tableWidthFor } from './columns';
 import { CostBars, CostLegend, hasCostBars } from './CostBars';
 import { TableCell } from './TableCell';
 
@@ -43,8 +43,7 @@ export function ComparisonTable(props: Props): ReactElement {
   );
 
   const column = { width: columnWidthFor(rows, offers.length, screen) };
-  const columnsWidth = offers.length * (column.width + COLUMN_GAP) - COLUMN_GAP;
-  const tableWidth = Math.max(screen.width, columnsWidth + 2 * GUTTER);
+  const tableWidth = tableWidthFor(column.width, offers.length, screen.width);
   const stayingPut = { width: screen.width - 2 * GUTTER, transform: [{ translateX: scrolledX }] };
 
   const forEachOffer = (draw: (offer: Offer) => ReactElement): ReactElement => (
@@ -63,6 +62,8 @@ export function ComparisonTable(props: Props): ReactElement {
       bounces={false}
       overScrollMode="never"
       scrollEnabled={tableWidth > screen.width}
+      snapToInterval={column.width + COLUMN_GAP}
+      decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={1}
       onScroll={followScroll}

@@ -31,6 +31,17 @@ export function columnWidthFor(
   return Math.ceil(Math.max(needed, room / (wholeColumns + PEEK) - COLUMN_GAP));
 }
 
+/** Scrolls by whole columns, so that one always comes to rest under the row labels. */
+export function tableWidthFor(
+  columnWidth: number,
+  columnCount: number,
+  screenWidth: number,
+): number {
+  const pitch = columnWidth + COLUMN_GAP;
+  const overflow = columnCount * pitch - COLUMN_GAP - (screenWidth - 2 * GUTTER);
+  return screenWidth + Math.max(0, Math.ceil(overflow / pitch)) * pitch;
+}
+
 /** An estimate, so that the table is drawn once and does not jump after being measured. */
 function widthOf(amount: string): number {
   const ems = [...amount].reduce((sum, character) => sum + emsOf(character), 0);
