@@ -45,10 +45,10 @@ tour('membership', async ({ market, open, t, shoot }) => {
   await shoot(phone, 'membership-pending');
 
   await grant(staff, (await membershipOf(owner)).pendingRequest, 3);
-  for (const terms of [internetRequest(), ...MORE_REQUESTS]) await post(owner, terms);
-  await phone.sees(t('membership.slots.uncapped', { used: 7 }));
+  await phone.sees(t('membership.plus.leave'));
   await shoot(phone, 'membership-plus');
 
+  for (const terms of [internetRequest(), ...MORE_REQUESTS]) await post(owner, terms);
   await phone.tap(t('membership.plus.leave'));
   await shoot(phone, 'membership-leave');
 
@@ -61,6 +61,7 @@ tour('membership', async ({ market, open, t, shoot }) => {
 
   await phone.tap(t('common.back'));
   await phone.tap(t('common.tabs.Profile'), 'tab');
+  await phone.text(t('membership.named.free')).scrollIntoViewIfNeeded();
   await shoot(phone, 'membership-strip');
 });
 

@@ -1,8 +1,6 @@
 -- The end date of which the member has been told. A renewal moves the date, and so earns a new notice.
 ALTER TABLE users ADD COLUMN plus_reminded_of timestamptz(3);
 CREATE INDEX users_by_plus_end ON users (plus_until) WHERE plus_until IS NOT NULL;
-CREATE INDEX users_to_remind_by_plus_end ON users (plus_until)
-  WHERE plus_until IS DISTINCT FROM plus_reminded_of;
 
 CREATE INDEX requests_holding_a_slot ON requests (owner_id, expires_at) WHERE status = 'open';
 CREATE INDEX requests_awaiting_repost ON requests (expires_at)

@@ -63,9 +63,9 @@ test.each([
   expect(tierAt(inSeoul('2027-02-07T14:30'), inSeoul(now))).toBe(tier);
 });
 
-test.each([
-  ['2027-02-01T14:29', false],
-  ['2027-02-01T14:30', true],
-])('at %s, that Plus ends soon on 8 February is %s', (now, isSoon) => {
-  expect(isEndingSoon(inSeoul('2027-02-08T14:30'), inSeoul(now))).toBe(isSoon);
+test('Plus is ending soon from seven days before its end', () => {
+  const end = inSeoul('2027-02-08T14:30');
+
+  expect(isEndingSoon(end, inSeoul('2027-02-01T14:29'))).toBe(false);
+  expect(isEndingSoon(end, inSeoul('2027-02-01T14:30'))).toBe(true);
 });

@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 
 import { expireRequests } from '../../src/requests/expiry.actions';
 import { market } from '../support/market';
+import { operator } from '../support/operator';
 import { refusalOf } from '../support/refusals';
 
 async function selfReposting({ terms = phoneRequest(), plusDays = 90 } = {}) {
@@ -161,4 +162,15 @@ test('a repost that fails is made in the next round', async () => {
   await market.runJobs();
 
   expect(await statusesOf(owner)).toEqual(['open', 'expired']);
+});
+
+test('a repost that was waiting is dropped if its owner can no longer post', async () => {
+  const { owner } = await selfReposting();
+  await expireWhileFailingFor(owner);
+  await operator('grant-role', owner.email, 'staff');
+
+  await market.runJobs();
+
+  expect(await statusesOf(owner)).toEqual(['expired']);
+  expect(await noticesOf(owner)).toEqual([]);
 });

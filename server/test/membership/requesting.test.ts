@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { membershipApi } from '@naranhi/domain/membership/api';
+import { profileApi } from '@naranhi/domain/profile/api';
 import {
   askForPlus,
   decline,
@@ -115,6 +116,14 @@ test("to another consumer, someone's request is as missing as one that never was
   ]);
 
   expect(outcomes).toEqual(['not_found', 'not_found']);
+});
+
+test('deleting the account takes its request out of the queue', async () => {
+  const { member, staff } = await pendingPlusRequest(market);
+
+  await member.call(profileApi.deleteAccount);
+
+  expect((await staff.call(membershipApi.queue)).items).toEqual([]);
 });
 
 test('someone who was declined can ask again', async () => {

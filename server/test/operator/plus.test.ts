@@ -7,8 +7,8 @@ import {
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
+import { operator } from '../support/operator';
 import { connect } from '../support/sockets';
-import { operator } from './operator';
 
 test('grant-plus puts a consumer on Plus, and records it', async () => {
   const member = await market.person('consumer');

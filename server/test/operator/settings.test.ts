@@ -5,9 +5,9 @@ import { offerOn, post } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
+import { operator } from '../support/operator';
 import { refusalOf } from '../support/refusals';
 import { connect } from '../support/sockets';
-import { operator } from './operator';
 
 const settingsServed = async () => (await market.person('consumer')).call(settingsApi.read);
 

@@ -1,4 +1,4 @@
 import { runCommand } from '../../src/operator/commands';
-import { market } from '../support/market';
+import { market } from './market';
 
 export const operator = (...args) => runCommand(market.deps, args);
