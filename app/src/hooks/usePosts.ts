@@ -63,8 +63,9 @@ export function useLike(post: Post): Likes & { toggle(): void } {
     mutationFn: (isLiked: boolean) => likePost(post.id, isLiked),
     async onSuccess(liked) {
       const { queryKey } = postQuery(post.id);
-      // A read that set out before the like would undo it on arriving.
+      // Reads that set out before the like would undo it on arriving.
       await queryClient.cancelQueries({ queryKey });
+      if (queryClient.isFetching({ queryKey: [POST_LISTS] })) refreshPostLists();
       queryClient.setQueryData(queryKey, liked);
       replaceListedPost(post.id, liked);
     },

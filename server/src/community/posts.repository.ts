@@ -99,16 +99,17 @@ export function postsRepository(db: Connection): PostsRepository {
     async search(words, filter, slice) {
       const searchAmong = (candidates: Sql): Promise<SeenPost[]> =>
         db.all(sql`
-          WITH posts AS MATERIALIZED (${candidates})
-          ${postsSeenBy(filter.viewerId)}
-          WHERE ${holdsAll(words)} AND ${fits(filter)} ${newestFirst('posts', slice)}`);
+          WITH posts AS (SELECT * FROM posts WHERE ${fits(filter)} ${candidates})
+          ${postsSeenBy(filter.viewerId)} WHERE ${holdsAll(words)} ${newestFirst('posts', slice)}`);
 
-      const recent = await searchAmong(sql`
-        SELECT * FROM posts WHERE true
-        ${newestFirst('posts', { ...slice, limit: RECENT_POSTS_SCANNED })}`);
+      const recent = await searchAmong(
+        newestFirst('posts', { ...slice, limit: RECENT_POSTS_SCANNED }),
+      );
       if (recent.length === slice.limit) return recent;
-      return searchAmong(sql`
-        SELECT * FROM posts WHERE search_keys(search_text) @> search_keys(${words.join(' ')})`);
+      // OFFSET 0 keeps the planner from walking every post by age in place of using the index.
+      return searchAmong(
+        sql`AND search_keys(search_text) @> search_keys(${words.join(' ')}) OFFSET 0`,
+      );
     },
 
     lock: (id, viewerId) =>

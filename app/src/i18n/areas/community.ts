@@ -35,6 +35,7 @@ export const community = strings({
     comments_other: '{{count}} comments',
     earlierComments: 'Show earlier comments',
     writeComment: 'Write a comment',
+    yourComment: 'Your comment',
     postOptions: 'Options for this post',
     commentOptions: 'Options for the comment by {{nickname}}',
     writePost: 'Write a post',
@@ -113,6 +114,7 @@ export const community = strings({
     comments_other: '댓글 {{count}}개',
     earlierComments: '이전 댓글 보기',
     writeComment: '댓글을 남겨 보세요',
+    yourComment: '내 댓글',
     postOptions: '게시글 메뉴',
     commentOptions: '{{nickname}} 님의 댓글 메뉴',
     writePost: '글쓰기',
@@ -150,7 +152,7 @@ export const community = strings({
     },
     blocks: {
       action: '작성자 차단',
-      title: '{{nickname}} 님을 차단할까요?',
+      title: '{{nickname}} 님 차단',
       detail:
         '이 사람의 글과 댓글이 보이지 않게 돼요. 상대에게는 알리지 않고, 내 정보에서 해제할 수 있어요.',
       confirm: '차단',

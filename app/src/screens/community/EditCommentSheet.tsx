@@ -29,7 +29,7 @@ export function EditCommentSheet({ comment, onClose }: Props): ReactElement {
         multiline
         form={form}
         name="body"
-        label={t('moderation.targets.comment')}
+        label={t('community.yourComment')}
         countsTo={MAX_COMMENT_LENGTH}
       />
       <SubmitButton form={form} label={t('community.save')} />

@@ -11,7 +11,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
-import { Divider, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDismissReports, useRestore } from '../../hooks/useModeration';
 import { useWords } from '../../i18n/words';
@@ -49,8 +49,6 @@ export function QueueCard({ item, now }: { item: QueueItem; now: Instant }): Rea
         </Row>
         <Text step="caption">{ago(item.createdAt, now)}</Text>
       </Row>
-      <ReportedContent content={content} onOpenPost={(id) => navigation.navigate('Post', { id })} />
-      <ReportReasons item={item} />
       <Byline
         nickname={author?.nickname ?? null}
         detail={dotted(
@@ -67,7 +65,8 @@ export function QueueCard({ item, now }: { item: QueueItem; now: Instant }): Rea
           />
         )}
       </Byline>
-      <Divider />
+      <ReportedContent content={content} onOpenPost={(id) => navigation.navigate('Post', { id })} />
+      <ReportReasons item={item} />
       <Row>
         <Button
           grow

@@ -1,0 +1,111 @@
+import { commentOn, report, writtenPost } from '@naranhi/domain/test/community/steps';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { nanoid } from 'nanoid/non-secure';
+
+import { market } from '../support/market';
+import { openApp, tap, type } from '../support/openApp';
+
+/** The feed is shared with other tests, so each post gets a title of its own. */
+const aWrittenPost = () => writtenPost(market, { title: nanoid() });
+
+async function searchFor(post, person) {
+  const device = await openApp(person);
+  await tap('Community', 'tab');
+  await tap('Search posts');
+  fireEvent(screen.getByPlaceholderText('Search posts'), 'submitEditing', {
+    nativeEvent: { text: post.title },
+  });
+  await screen.findByText(post.title);
+  return device;
+}
+
+async function openPost(post, person) {
+  const device = await searchFor(post, person);
+  await tap(new RegExp(post.title));
+  return device;
+}
+
+test('a like shows in the feed', async () => {
+  const { reader, post } = await aWrittenPost();
+  await searchFor(post, reader);
+
+  await tap('Like (0)');
+
+  expect(await screen.findByRole('button', { name: 'Unlike (1)' })).toBeVisible();
+});
+
+test("sharing hands the post's words to the share sheet", async () => {
+  const { reader, post } = await aWrittenPost();
+  const { sharing } = await openPost(post, reader);
+
+  await tap('Share');
+
+  expect(sharing.share).toHaveBeenCalledWith({
+    title: post.title,
+    message: expect.stringContaining(post.body),
+  });
+});
+
+test('an edited post shows its new body', async () => {
+  const { author, post } = await aWrittenPost();
+  await openPost(post, author);
+
+  await tap('Options for this post');
+  await tap('Edit post');
+  await type('Body', '고친 내용');
+  await tap('Save changes');
+
+  expect(await screen.findByText('고친 내용')).toBeVisible();
+});
+
+test('an edited comment shows its new words', async () => {
+  const { reader, post } = await aWrittenPost();
+  await commentOn(post, reader);
+  await openPost(post, reader);
+
+  await tap(`Options for the comment by ${reader.nickname}`);
+  await tap('Edit comment');
+  await type('Your comment', '고친 댓글');
+  await tap('Save changes');
+
+  expect(await screen.findByText('고친 댓글')).toBeVisible();
+});
+
+test.each([
+  ['author', 'Delete post', 'Delete'],
+  ['reader', 'Block author', 'Block'],
+])('the %s who chooses "%s" is back in a feed without the post', async (who, choice, confirm) => {
+  const scene = await aWrittenPost();
+  await openPost(scene.post, scene[who]);
+
+  await tap('Options for this post');
+  await tap(choice);
+  await tap(confirm);
+
+  expect(await screen.findByText('No posts match')).toBeVisible();
+});
+
+test('a photo can be removed from the composer', async () => {
+  await openApp(await market.person('consumer'));
+  await tap('Community', 'tab');
+  await tap('Write a post');
+  await tap('Add photos');
+
+  await tap('Remove photo 1');
+
+  expect(await screen.findByText('Photos 0 / 5')).toBeVisible();
+});
+
+test('a post that a moderator hides moves to the hidden list', async () => {
+  const { reader, post, target } = await aWrittenPost();
+  await report(reader, target);
+  await openApp(await market.person('moderator'));
+  await tap('Reports', 'tab');
+
+  await tap('Hide');
+  await type('Reason', 'Advertising');
+  await tap('Hide');
+  await tap(/^Hidden \d/, 'radio');
+
+  expect(await screen.findByText(post.title)).toBeVisible();
+});
