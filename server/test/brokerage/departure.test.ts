@@ -1,13 +1,12 @@
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
+import { profileApi } from '@naranhi/domain/profile/api';
 import { caseAt, readCase } from '@naranhi/domain/test/brokerageSteps';
 import { expect, test } from 'vitest';
 
-import { leaveCasesOf } from '../../src/brokerage/departure.actions';
-import { transact } from '../../src/work';
 import { market } from '../support/market';
 import { countsOf } from './support';
 
-const deleteAccount = (person) => transact(market.deps, (work) => leaveCasesOf(work, person.id));
+const deleteAccount = (person) => person.call(profileApi.deleteAccount);
 
 test.each([
   ['staff are told when a party to a live case deletes their account', 'contract', [1]],

@@ -63,7 +63,7 @@ export function CaseHero({ brokerageCase }: { brokerageCase: BrokerageCase }): R
 
 const styles = StyleSheet.create({
   hero: { padding: 16 },
-  home: { flexShrink: 1 },
+  home: { flexGrow: 1, flexBasis: '50%' },
   fee: { gap: 4, marginLeft: 'auto', alignItems: 'flex-end' },
   pill: {
     flexDirection: 'row',

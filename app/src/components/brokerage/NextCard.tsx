@@ -38,7 +38,13 @@ export function NextCard({ brokerageCase, today, onTick }: Props): ReactElement 
 
   return (
     <Card style={styles.card}>
-      {task && <NextTask task={task} myPart={myPart} today={today} />}
+      {task ? (
+        <NextTask task={task} myPart={myPart} today={today} />
+      ) : (
+        <Text step="capitals" color="control">
+          {t('brokerage.lastChecks')}
+        </Text>
+      )}
       <Stack gap={0}>
         {itemsInHand(brokerageCase).map(rowFor)}
         <Touchable aria-label={t('brokerage.wholeChecklist')} onPress={() => setShowsAll(true)}>
