@@ -19,7 +19,7 @@ const scrollTo = (phone, text) =>
   phone
     .text(text)
     .last()
-    .evaluate((it) => it.scrollIntoView());
+    .evaluate((it) => it.scrollIntoView({ block: 'center' }));
 
 /** A sale that was viewed five days ago and signed today. */
 async function signedSale(market) {

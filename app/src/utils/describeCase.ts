@@ -1,3 +1,4 @@
+import type { Task } from '@naranhi/domain/brokerage/agenda';
 import type { CaseSummary, Thread } from '@naranhi/domain/brokerage/case';
 import { type CaseAction, isStaffSeat } from '@naranhi/domain/brokerage/lifeCycle';
 import { shownStage, stepAfter, stepBefore } from '@naranhi/domain/brokerage/stages';
@@ -24,6 +25,12 @@ export function describeTransaction(transaction: Transaction, words: Words): str
 /** `Sat 9 Jan 14:00` */
 export function describeVisit(at: Instant, { weekday, time }: Words): string {
   return `${weekday(seoulDay(at))} ${time(at)}`;
+}
+
+/** A visit's time, or any other task's deadline. */
+export function describeDue({ at, dueOn }: Task, words: Words): string | null {
+  if (at) return describeVisit(at, words);
+  return dueOn && words.t('brokerage.due.by', { date: words.day(dueOn) });
 }
 
 /** A move's label names the stage that it leads to. */

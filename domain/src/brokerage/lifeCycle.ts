@@ -53,7 +53,7 @@ export function refusalTo(action: CaseAction, { stage, seat }: Standing): Refusa
   return new Refusal(action === 'claim' ? 'case_claimed' : 'not_assignee');
 }
 
-export interface ActionOnOffer {
+interface ActionOnOffer {
   action: CaseAction;
   /** Why its button is disabled. */
   refusal: Refusal | null;

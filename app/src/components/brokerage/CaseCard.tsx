@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
-import { describeHomeName, describeTransaction, describeVisit } from '../../utils/describeCase';
+import { describeDue, describeHomeName, describeTransaction } from '../../utils/describeCase';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -94,7 +94,7 @@ function Headline({ summary }: Pick<Props, 'summary'>): ReactElement {
 /** The next task with its date or, once the case has ended, the day on which it did. */
 function NextLine({ summary, now }: Pick<Props, 'summary' | 'now'>): ReactElement {
   const words = useWords();
-  const { t, day } = words;
+  const { t } = words;
   const task = nextTask(summary);
   const endedOn = summary.stageDates[summary.stage];
   if (!task) return <Text>{endedOn && words.longDay(endedOn)}</Text>;
@@ -113,12 +113,9 @@ function NextLine({ summary, now }: Pick<Props, 'summary' | 'now'>): ReactElemen
       </Row>
     );
   }
-  const when = task.at
-    ? describeVisit(task.at, words)
-    : t('brokerage.due.by', { date: day(task.dueOn) });
   return (
     <Text>
-      {name} {when}
+      {name} {describeDue(task, words)}
     </Text>
   );
 }

@@ -9,7 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
-import { describeVisit } from '../../utils/describeCase';
+import { describeDue } from '../../utils/describeCase';
 import { dotted } from '../../utils/describeRequest';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -102,13 +102,13 @@ function NextTask({
   );
 }
 
-function DueBadge({ task: { dueOn, at }, today }: { task: Task; today: Day }): ReactElement | null {
+function DueBadge({ task, today }: { task: Task; today: Day }): ReactElement | null {
   const words = useWords();
-  const { t, day } = words;
-  if (!dueOn) return null;
+  const { t } = words;
+  if (!task.dueOn) return null;
 
-  const daysLeft = daysBetween(today, dueOn);
-  const when = at ? describeVisit(at, words) : t('brokerage.due.by', { date: day(dueOn) });
+  const daysLeft = daysBetween(today, task.dueOn);
+  const when = describeDue(task, words);
   return daysLeft < 0 ? (
     <Badge tone="danger" label={dotted(when, t('brokerage.due.late', { count: -daysLeft }))} />
   ) : (
