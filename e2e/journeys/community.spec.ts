@@ -84,3 +84,14 @@ test('a photo that failed to upload is retried, and stays with the draft', async
   await phone.sees('No comments yet');
   expect(await feedOf(author)).toMatchObject([{ photoUrls: [expect.any(String)] }]);
 });
+
+test('a like shows before the server has answered', async ({ market, openPhone }) => {
+  const { reader } = await writtenPost(market);
+  const phone = await openFeed(openPhone, reader);
+  const neverAnswer = () => {};
+  await phone.page.route('**/like', neverAnswer);
+
+  await phone.tap('Like (0)');
+
+  await expect(phone.control('button', 'Unlike (1)')).toBeVisible();
+});
