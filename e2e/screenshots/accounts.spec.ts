@@ -8,7 +8,10 @@ const scrollTo = (phone, text) =>
   phone.control('heading', text).evaluate((heading) => heading.scrollIntoView());
 
 tour('signing up', async ({ market, open, t, shoot }) => {
-  const phone = await open(newcomer(market, 'junho.park@example.com'));
+  const phone = await open(await newcomer(market, 'junho.park@example.com'));
+  await phone.sees(t('signUp.aboutYou'));
+  await shoot(phone, 'sign-up');
+
   await phone.tap(t('signUp.submit'));
   await phone.sees(t('signUp.codeNeeded'));
   await shoot(phone, 'sign-up-refused');
@@ -17,7 +20,7 @@ tour('signing up', async ({ market, open, t, shoot }) => {
   await phone.type(t('signIn.phone'), '010-2345-6789');
   await phone.tap(t('signIn.sendCode'));
   await phone.type(t('signIn.code'), '482913');
-  await shoot(phone, 'sign-up');
+  await shoot(phone, 'sign-up-code');
 
   await phone.tap(t('market.roles.provider'), 'radio');
   await phone.tap(t('market.categories.moving'), 'radio');

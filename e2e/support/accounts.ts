@@ -1,8 +1,12 @@
 import { samplePhoto } from '@naranhi/dev/uploading';
-import { startSession } from '@naranhi/server/auth/sessions.actions';
+import { authApi } from '@naranhi/domain/accounts/api';
 
-/** Someone who has proved a number or an address, and has yet to sign up. */
-export const newcomer = (market, contact) => ({ tokens: () => startSession(market.deps, contact) });
+/** Someone who has proved an e-mail address, and has yet to sign up. */
+export async function newcomer({ visitor, codes }, email) {
+  await visitor.call(authApi.sendCode, { body: { email } });
+  const tokens = await visitor.call(authApi.verify, { body: { email, code: codes.lastTo(email) } });
+  return { tokens: () => tokens };
+}
 
 export const allowCamera = ({ page }) => page.context().grantPermissions(['camera']);
 

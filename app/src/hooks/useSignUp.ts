@@ -6,10 +6,9 @@ import type { LocalPhoto } from '../device/photoPicker';
 import { useWords } from '../i18n/words';
 import { fetchProvenContact } from '../services/account.service';
 import { createAccount, enterWithNewAccount } from '../services/session.service';
-import { applyForVerification } from '../services/verification.service';
 import { showToast } from '../utils/toast';
 import { useDraft } from './useDraft';
-import { APPLICATION_DRAFT } from './useVerification';
+import { APPLICATION_DRAFT, useApply } from './useVerification';
 
 export function useProvenContact(): UseQueryResult<Pick<Newcomer, 'phone' | 'email'>> {
   return useQuery({ queryKey: ['provenContact'], queryFn: fetchProvenContact });
@@ -22,12 +21,13 @@ interface Licence {
 
 export function useSignUp(): (input: SignUpInput, licence?: Licence) => Promise<void> {
   const { t } = useWords();
+  const apply = useApply();
   const applicationDraft = useDraft(APPLICATION_DRAFT);
 
   /** The account exists by now, so a failure here must not keep its owner on the sign-up form. */
   async function tryToApply({ business, photo }: Licence): Promise<void> {
     try {
-      await applyForVerification(business, photo);
+      await apply(business, photo);
     } catch {
       applicationDraft.save(business);
       showToast(t('signUp.licenceNotSent'), 'error');

@@ -16,6 +16,7 @@ export function uploadPhoto(
 ): Promise<Upload> {
   const form = new FormData();
   form.append('purpose', purpose);
+  // The standard types do not know React Native's `{uri}` files.
   form.append('file', photo.file as Blob);
   // No Content-Type is set: React Native writes it, with the boundary.
   return call(uploadsApi.upload, undefined, {

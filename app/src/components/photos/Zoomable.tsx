@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -20,6 +21,7 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
 
   /** Keeps the content's edges from being dragged inside the frame. */
   function show(wantedZoom: number, x: number, y: number): void {
+    'worklet';
     const zoom = clamp(wantedZoom, 1, MAX_ZOOM);
     const slack = (zoom - 1) / 2;
     view.set({
@@ -29,14 +31,11 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
     });
   }
 
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      const { zoom, x, y } = view.get();
-      show(zoom * scaleChange, x, y);
-    });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    const { zoom, x, y } = view.get();
+    show(zoom * scaleChange, x, y);
+  });
   const drag = Gesture.Pan()
-    .runOnJS(true)
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       const { zoom, x, y } = view.get();
@@ -44,10 +43,9 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
     })
     .onEnd(({ translationX }) => {
       const isSwipe = view.get().zoom === 1 && Math.abs(translationX) > SWIPE_DISTANCE;
-      if (isSwipe) onSwipe(-Math.sign(translationX));
+      if (isSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX));
     });
   const doubleTap = Gesture.Tap()
-    .runOnJS(true)
     .numberOfTaps(2)
     .onEnd(() => show(view.get().zoom === 1 ? DOUBLE_TAP_ZOOM : 1, 0, 0));
 

@@ -60,7 +60,7 @@ export const legal = strings({
       },
       others: {
         title: 'Other companies',
-        body: 'A text message gateway or a mail server receives your number or address in order to deliver a code. If the app crashes, Bugsnag receives a technical report with your account’s id, and never your name, number or address. The app has no advertising.',
+        body: 'A text message gateway or a mail server receives your number or e-mail address in order to deliver a code. If the app crashes, Bugsnag receives a technical report with your account’s id, and never your name, number or e-mail address. The app has no advertising.',
       },
       deletion: {
         title: 'How long we keep it',
@@ -68,7 +68,7 @@ export const legal = strings({
       },
       rights: {
         title: 'Your choices',
-        body: 'In Profile you can see and change your name, nickname, number and address, or withdraw your consent by deleting the account. You may decline to agree, but Naranhi cannot then open an account for you.',
+        body: 'In Profile you can see and change your name, nickname, number and e-mail address, or withdraw your consent by deleting the account. You may decline to agree, but Naranhi cannot then open an account for you.',
       },
     },
   },

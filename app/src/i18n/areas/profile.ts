@@ -41,7 +41,7 @@ export const profile = strings({
       goes: 'What goes',
       stays: 'What stays',
       effects: {
-        details: 'Your name, nickname, number, address and notifications.',
+        details: 'Your name, nickname, number, e-mail address and notifications.',
         requests: 'Your open requests. The offers on them are declined.',
         offers: 'Your live offers, which are withdrawn.',
         membership: 'Any Plus time that you have left.',

@@ -28,26 +28,28 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen header={<RootHeader title={t('common.tabs.Profile')} />}>
-      <Loaded query={query}>
-        {(account) => (
-          <Body gap={20}>
-            <Identity account={account}>
-              {account.role === 'consumer' && (
-                <Badge
-                  icon="crown-outline"
-                  tone={account.membership === 'plus' ? 'waiting' : 'ended'}
-                  label={t(`market.tiers.${account.membership}`)}
-                />
-              )}
-              {isProfessional(account.role) && <MyStanding />}
-            </Identity>
-            {isMarketRole(account.role) && <ActivityTiles role={account.role} />}
-            {account.role === 'consumer' && <MembershipStrip />}
-            <ProfileMenu account={account} />
-            <WaysOut />
-          </Body>
-        )}
-      </Loaded>
+      <Body gap={20}>
+        <Loaded query={query}>
+          {(account) => (
+            <>
+              <Identity account={account}>
+                {account.role === 'consumer' && (
+                  <Badge
+                    icon="crown-outline"
+                    tone={account.membership === 'plus' ? 'waiting' : 'ended'}
+                    label={t(`market.tiers.${account.membership}`)}
+                  />
+                )}
+                {isProfessional(account.role) && <MyStanding />}
+              </Identity>
+              {isMarketRole(account.role) && <ActivityTiles role={account.role} />}
+              {account.role === 'consumer' && <MembershipStrip />}
+              <ProfileMenu account={account} />
+            </>
+          )}
+        </Loaded>
+        <WaysOut />
+      </Body>
     </Screen>
   );
 }
