@@ -15,6 +15,8 @@ import type { TFunction } from 'i18next';
 export interface DateWords {
   /** `7 Jan` */
   day(day: Day): string;
+  /** `7 Jan`, in any year. */
+  monthDay(day: Day): string;
   /** `7 January` */
   longDay(day: Day): string;
   /** `Thu 7 Jan` */
@@ -37,9 +39,15 @@ export function dateWords(t: TFunction, language: Language): DateWords {
     minute: '2-digit',
   });
   const day = dayFormat(locale, { month: 'short' });
+  const noYear = new Intl.DateTimeFormat(locale, {
+    timeZone: 'UTC',
+    day: 'numeric',
+    month: 'short',
+  });
 
   return {
     day,
+    monthDay: (date) => noYear.format(new Date(date)),
     longDay: dayFormat(locale, { month: 'long' }),
     weekday: dayFormat(locale, { month: 'short', weekday: 'short' }),
     time: (moment) => clock.format(new Date(moment)),
