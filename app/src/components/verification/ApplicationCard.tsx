@@ -6,11 +6,11 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import { radius } from '../../theme/shape';
 import { describeRole } from '../../utils/describeRole';
+import { DecisionButtons } from '../console/DecisionButtons';
 import { Photo } from '../photos/Photo';
 import { PhotoViewer } from '../photos/PhotoViewer';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Divider, Row, Stack } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -47,26 +47,13 @@ export function ApplicationCard({ application, onApprove, onReject }: Props): Re
           <Text step="caption">{words.ago(application.createdAt, now)}</Text>
         </Stack>
       </Row>
-      <Divider />
-      <Row>
-        <Button
-          grow
-          needsNetwork
-          look="destructive"
-          size="small"
-          label={t('verification.reject')}
-          spokenLabel={`${t('verification.reject')}: ${businessName}`}
-          onPress={onReject}
-        />
-        <Button
-          grow
-          needsNetwork
-          size="small"
-          label={t('verification.approve')}
-          spokenLabel={`${t('verification.approve')}: ${businessName}`}
-          onPress={onApprove}
-        />
-      </Row>
+      <DecisionButtons
+        subject={businessName}
+        refuseLabel={t('verification.reject')}
+        acceptLabel={t('verification.approve')}
+        onRefuse={onReject}
+        onAccept={onApprove}
+      />
       {isViewing && (
         <PhotoViewer
           isConfidential
