@@ -61,6 +61,14 @@ tour('a new request', async ({ market, open, t, shoot }) => {
   await phone.tap(t('requests.post'));
   await phone.sees(t('requests.placeNeeded'));
   await shoot(phone, 'form-sell-refused');
+  await phone.tap(t('places.searchFor.sell'));
+  await phone.type(t('places.search'), '잠실 엘스');
+  await phone
+    .text(/^잠실엘스/)
+    .first()
+    .click();
+  await phone.doesNotSee(t('requests.placeNeeded'));
+  await shoot(phone, 'form-sell');
   await scrollTo(phone, t('requests.sections.home'));
   await shoot(phone, 'form-sell-terms');
 
