@@ -68,6 +68,8 @@ tour('an agent browses and answers', async ({ market, open, t, shoot }) => {
   await phone.text('잠실동').click();
   await phone.sees(t('browse.sealed'));
   await shoot(phone, 'listing');
+  await scrollTo(phone, t('browse.sealed'));
+  await shoot(phone, 'listing-place');
   await phone.tap(t('offers.send'));
   await phone.type(t('offers.prices.sale'), '12억 8천');
   await phone.type(t('offers.commission'), '1.2');

@@ -8,6 +8,7 @@ import { RequestFacts } from '../requests/RequestFacts';
 import { RequestHeadline } from '../requests/RequestHeadline';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Row, Stack } from '../ui/Stack';
 import type { OfferEntry } from './offerValues';
@@ -30,18 +31,15 @@ export function RequestBar({ form, request }: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.bar}>
-      <Row>
-        <Stack grow>
-          <RequestHeadline request={request} />
-        </Stack>
-        <Button
-          size="small"
-          label={t('offers.view')}
-          spokenLabel={t('offers.viewRequest')}
-          onPress={() => setIsReading(true)}
-        />
-      </Row>
+    <>
+      <Card onPress={() => setIsReading(true)} style={styles.bar}>
+        <Row>
+          <Stack grow>
+            <RequestHeadline request={request} />
+          </Stack>
+          <Icon name="chevron-right" color="quiet" />
+        </Row>
+      </Card>
       {(isReading || wasEdited) && (
         <Sheet
           title={wasEdited ? t('offers.edited') : alias(request.ownerAlias)}
@@ -52,7 +50,7 @@ export function RequestBar({ form, request }: Props): ReactElement {
           <Button label={t('offers.backToOffer')} onPress={finishReading} />
         </Sheet>
       )}
-    </Card>
+    </>
   );
 }
 

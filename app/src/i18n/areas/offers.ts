@@ -3,8 +3,6 @@ import { strings } from '../strings';
 export const offers = strings({
   en: {
     send: 'Send offer',
-    view: 'View',
-    viewRequest: 'View the request',
     viewMine: 'View my offer',
     applyAgain: 'See why and apply again',
     edited: 'The request has changed',
@@ -22,7 +20,7 @@ export const offers = strings({
     },
     priceHelp: {
       apt_sell: 'What you are ready to pay.',
-      apt_find: 'What the home that you have in mind would cost them.',
+      apt_find: 'For the home that you have in mind.',
       phone: 'After every discount. It may be 0.',
       internet: 'Paid once. It may be 0.',
       moving: 'For the whole move, with everything that you tick below.',
@@ -107,8 +105,6 @@ export const offers = strings({
   },
   ko: {
     send: '제안 보내기',
-    view: '보기',
-    viewRequest: '요청 내용 보기',
     viewMine: '내 제안 보기',
     applyAgain: '사유 확인하고 다시 신청',
     edited: '요청 내용이 바뀌었어요',
