@@ -85,16 +85,16 @@ function stateOf(step: Step, { stage, stageDates }: Progress): keyof typeof STAT
   return step === stage && isLive(stage) ? 'current' : 'finished';
 }
 
-function describeDate(step: Step, progress: Progress, { t, day }: Words): string | undefined {
+function describeDate(step: Step, progress: Progress, { t, monthDay }: Words): string | undefined {
   // Until there has been a viewing, the first stage's date is only that of the hand-over.
   const awaitsViewing =
     step === 'visit' && !isSigned(progress) && !progress.ticked.includes('viewing');
   const actual = progress.stageDates[step];
-  if (actual && !awaitsViewing) return day(actual);
+  if (actual && !awaitsViewing) return monthDay(actual);
   if (!isLive(progress.stage)) return undefined;
 
   const planned = step === 'visit' ? progress.visits.map(seoulDay)[0] : progress.plannedDates[step];
-  return planned && t('brokerage.steps.planned', { date: day(planned) });
+  return planned && t('brokerage.steps.planned', { date: monthDay(planned) });
 }
 
 const styles = StyleSheet.create({
