@@ -19,6 +19,7 @@ export function readTable<Row extends z.ZodObject>(file: string, row: Row): z.ou
       skip_records_with_empty_values: true,
     }),
   );
+  if (records.length === 0) throw new DataError(`${file}: it has no rows`);
   return records.map(({ record, info }) => checked(`${file}, row ${info.lines}`, row, record));
 }
 

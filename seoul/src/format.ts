@@ -2,13 +2,14 @@ import { DISTRICTS } from '@naranhi/domain/places/districts';
 import { SEOUL_BOUNDS } from '@naranhi/domain/places/geography';
 import { z } from 'zod';
 
-const name = z.string().min(1, 'expected a name').max(60);
+const plainText = z.string().regex(/^\P{Cc}*$/u, 'expected no tab, line break or control code');
+const name = plainText.min(1, 'expected a name').max(60);
 const district = z.enum(DISTRICTS, "expected one of Seoul's 25 districts, such as 강남구");
-const barSeparated = z.string().transform((cell) => cell.split('|').filter(Boolean));
+const barSeparated = plainText.transform((cell) => cell.split('|').filter(Boolean));
 
 const count = z
   .string()
-  .regex(/^(\d*|\d{1,3}(,\d{3})+)$/, 'expected a whole number or nothing')
+  .regex(/^(\d*|\d{1,3}(,\d{3})+)(\.0)?$/, 'expected a whole number or nothing')
   .transform((cell) => Number(cell.replaceAll(',', '')) || undefined);
 
 function degrees(least: number, most: number): z.ZodType<number> {
@@ -48,8 +49,8 @@ export const complexRow = z.object({
   aliases: barSeparated,
   district,
   dong: name,
-  lot: z.string(),
-  road_address: z.string().max(120),
+  lot: plainText,
+  road_address: plainText.max(120),
   lat: seoulLat,
   lng: seoulLng,
   households: count,
@@ -57,7 +58,7 @@ export const complexRow = z.object({
 
 export const stationRow = z.object({
   name,
-  name_en: z.string(),
+  name_en: plainText,
   lines: barSeparated,
   /** Empty outside Seoul. */
   district: district.or(z.literal('')),
@@ -80,7 +81,7 @@ export const districtFeature = z.object({
 });
 
 export const dongFeature = z.object({
-  properties: z.object({ name, name_en: z.string(), district, ...label }),
+  properties: z.object({ name, name_en: plainText, district, ...label }),
   geometry: z.discriminatedUnion('type', [area, point]),
 });
 

@@ -37,7 +37,7 @@ export function dataFilesIn(folder: string): Record<keyof SeoulData, string> {
 export function readSeoulData(folder: string): SeoulData {
   const files = dataFilesIn(folder);
   return {
-    complexes: readComplexes(files.complexes),
+    complexes: readTable(files.complexes, format.complexRow),
     stations: readTable(files.stations, format.stationRow),
     parkLabels: readTable(files.parkLabels, format.parkLabelRow),
     districts: readDistricts(files.districts),
@@ -48,12 +48,6 @@ export function readSeoulData(folder: string): SeoulData {
     minorRoads: readFeatures(files.minorRoads, format.roadFeature),
     subwayLines: readFeatures(files.subwayLines, format.subwayFeature),
   };
-}
-
-function readComplexes(file: string): SeoulData['complexes'] {
-  const complexes = readTable(file, format.complexRow);
-  if (complexes.length === 0) throw new DataError(`${file}: it lists no complex`);
-  return complexes;
 }
 
 function readDistricts(file: string): SeoulData['districts'] {

@@ -53,6 +53,7 @@ test.each([
   ['an unknown district', '가나,,분당구,정자동,,,37.55,127.01,10', 'row 3: district is "분당구"'],
   ['no name', ',,중구,신당동,,,37.55,127.01,10', 'row 3: name is ""'],
   ['a count in words', '가나,,중구,신당동,,,37.55,127.01,many', 'row 3: households is "many"'],
+  ['a tab in a name', '가\t나,,중구,신당동,,,37.55,127.01,10', 'row 3: name is'],
   ['too few cells', '가나,,중구', 'on line 3'],
 ])('a row with %s is reported by file and row', (_fault, row, message) => {
   expect(() => readWith('complexes.csv', withThirdRow(row))).toThrow(
@@ -64,6 +65,10 @@ test('a missing column is reported by name', () => {
   expect(() => readWith('stations.csv', (text) => text.replace('lng', 'x'))).toThrow(
     /stations.csv: row 1 .*: lng$/,
   );
+});
+
+test('an empty table is refused', () => {
+  expect(() => readWith('stations.csv', () => '')).toThrow('stations.csv: it has no rows');
 });
 
 test('a table that is not UTF-8 is refused', () => {
