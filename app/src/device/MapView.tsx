@@ -25,7 +25,7 @@ export interface MapMarker extends Point {
   id: string;
   /** For a screen reader. */
   label: string;
-  /** Centred on the point. It holds no control: the map reports the tap. */
+  /** Stands on the point. It holds no control: the map reports the tap. */
   view: ReactElement;
   onPress?(): void;
 }
@@ -98,6 +98,7 @@ function PlacedMarker({ lat, lng, label, view, onPress }: MapMarker): ReactEleme
   return (
     <Marker
       lngLat={[lng, lat]}
+      anchor="bottom"
       onPress={(event) => {
         // It would bubble up to the map, and count as a pick as well.
         event.stopPropagation();

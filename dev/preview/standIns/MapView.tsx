@@ -54,7 +54,9 @@ function PlacedMarker({ web, lat, lng, ...marker }: MapMarker & { web: WebMap })
   const [element] = useState(() => document.createElement('div'));
 
   useEffect(() => {
-    const placed = new web.library.Marker({ element }).setLngLat([lng, lat]).addTo(web.map);
+    const placed = new web.library.Marker({ element, anchor: 'bottom' })
+      .setLngLat([lng, lat])
+      .addTo(web.map);
     // The library calls every marker a button named "Map marker".
     element.removeAttribute('role');
     element.removeAttribute('aria-label');

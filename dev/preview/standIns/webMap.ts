@@ -12,6 +12,13 @@ import {
 /** From phone.html. The browser imports the library itself, since that finds its own worker. */
 declare function importMapLibre(): Promise<typeof MapLibre>;
 
+// The page's own Korean font arrives piece by piece, and the map draws each letter only once.
+const HANGUL = new FontFace(
+  'MapHangul',
+  'url(/fonts/noto-sans-kr/files/noto-sans-kr-korean-400-normal.woff2)',
+);
+document.fonts.add(HANGUL);
+
 export interface WebMap {
   library: typeof MapLibre;
   map: MapLibre.Map;
@@ -29,7 +36,7 @@ export function openWebMap(
   language: Language,
   listeners: Listeners,
 ): () => void {
-  const opening = importMapLibre().then((library) => {
+  const opening = Promise.all([importMapLibre(), HANGUL.load()]).then(([library]) => {
     const map = new library.Map({
       container,
       style: mapStyle(`${window.location.origin}/map`, language),
@@ -37,7 +44,7 @@ export function openWebMap(
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
-      localIdeographFontFamily: "'Noto Sans KR', sans-serif",
+      localIdeographFontFamily: HANGUL.family,
       // The phone keeps only the centre within Seoul. `maxBounds` here would hold the whole view.
       transformConstrain: ({ lat, lng }, zoom) => ({
         center: new library.LngLat(

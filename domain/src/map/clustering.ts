@@ -10,25 +10,28 @@ export const SPOT_RADIUS_KM = 0.1;
 
 /** Cells are counted from the equator and from Greenwich, so panning does not move them. */
 export interface Grid {
-  /** The size of a cell, in degrees. */
-  cell: { lat: number; lng: number };
-  /** The visible area, widened to whole cells. */
-  bounds: Bounds;
+  /** In degrees. */
+  cellSize: { lat: number; lng: number };
+  /** Those that the visible area touches. */
+  cells: Bounds[];
 }
 
 export function gridOver({ south, north, west, east }: Bounds): Grid {
   const sideKm = Math.max((north - south) * KM_PER_DEGREE.lat, (east - west) * KM_PER_DEGREE.lng);
   const cellKm = nextStepUp(Math.max(sideKm / CELLS, SMALLEST_CELL_KM));
-  const cell = { lat: cellKm / KM_PER_DEGREE.lat, lng: cellKm / KM_PER_DEGREE.lng };
-  return {
-    cell,
-    bounds: {
-      south: Math.floor(south / cell.lat) * cell.lat,
-      north: Math.ceil(north / cell.lat) * cell.lat,
-      west: Math.floor(west / cell.lng) * cell.lng,
-      east: Math.ceil(east / cell.lng) * cell.lng,
-    },
-  };
+  const cellSize = { lat: cellKm / KM_PER_DEGREE.lat, lng: cellKm / KM_PER_DEGREE.lng };
+  const rows = stripsOver(south, north, cellSize.lat);
+  const columns = stripsOver(west, east, cellSize.lng);
+  const cells = rows.flatMap(([south, north]) =>
+    columns.map(([west, east]) => ({ south, north, west, east })),
+  );
+  return { cellSize, cells };
+}
+
+function stripsOver(from: number, to: number, size: number): [number, number][] {
+  const first = Math.floor(from / size);
+  const length = Math.ceil(to / size) - first;
+  return Array.from({ length }, (_, step) => [(first + step) * size, (first + step + 1) * size]);
 }
 
 /** Sizes come in two steps to a zoom level, so a slight zoom leaves the clusters as they are. */
@@ -37,11 +40,14 @@ function nextStepUp(size: number): number {
 }
 
 /** Joins the clusters of neighbouring cells wherever their markers would cover each other. */
-export function joinOverlapping<Group extends Cluster>(groups: Group[], { cell }: Grid): Group[] {
+export function joinOverlapping<Group extends Cluster>(
+  groups: Group[],
+  { cellSize }: Grid,
+): Group[] {
   // A marker is wider than it is tall.
   const overlap = (one: Cluster, other: Cluster): boolean =>
-    Math.abs(one.lng - other.lng) < cell.lng * 0.7 &&
-    Math.abs(one.lat - other.lat) < cell.lat * 0.5;
+    Math.abs(one.lng - other.lng) < cellSize.lng * 0.7 &&
+    Math.abs(one.lat - other.lat) < cellSize.lat * 0.5;
 
   function add(placed: Group[], group: Group): Group[] {
     const covered = placed.find((other) => overlap(group, other));
@@ -58,6 +64,7 @@ function join<Group extends Cluster>(one: Group, other: Cluster): Group {
   return {
     ...one,
     count,
+    hasMore: one.hasMore || other.hasMore,
     lat: (one.lat * one.count + other.lat * other.count) / count,
     lng: (one.lng * one.count + other.lng * other.count) / count,
     bounds: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { id } from '../api/endpoint';
-import { won } from '../common/money';
+import { groupDigits, won } from '../common/money';
 import { METHODS } from '../requests/apartment';
 
 const point = z.object({ lat: z.number(), lng: z.number() });
@@ -19,9 +19,16 @@ export type Pin = z.output<typeof pin>;
 /** Requests too close together for a pin each. */
 const cluster = point.extend({
   count: z.int(),
+  /** Counting stopped early, so `count` is only the least that there are. */
+  hasMore: z.boolean(),
   bounds: z.object({ south: z.number(), north: z.number(), west: z.number(), east: z.number() }),
 });
 export type Cluster = z.output<typeof cluster>;
 
 export const pins = z.object({ pins: z.array(pin), clusters: z.array(cluster) });
 export type Pins = z.output<typeof pins>;
+
+/** `12`, or `99+` where counting stopped early. */
+export function formatCount({ count, hasMore }: Pick<Cluster, 'count' | 'hasMore'>): string {
+  return groupDigits(count) + (hasMore ? '+' : '');
+}

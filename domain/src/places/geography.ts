@@ -19,8 +19,11 @@ export const SEOUL_BOUNDS: Bounds = { south: 37.41, north: 37.72, west: 126.74, 
 /** Seoul is small enough to treat as flat. The `requests.spot` column uses the same factors. */
 export const KM_PER_DEGREE = { lat: 111.195, lng: 88.16 };
 
-export function isInSeoul({ lat, lng }: Point): boolean {
-  const { south, north, west, east } = SEOUL_BOUNDS;
+export function isInSeoul(point: Point): boolean {
+  return isWithin(SEOUL_BOUNDS, point);
+}
+
+export function isWithin({ south, north, west, east }: Bounds, { lat, lng }: Point): boolean {
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 

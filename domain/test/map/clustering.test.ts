@@ -12,6 +12,7 @@ const clusterAt = ({ lat, lng }, count = 1) => ({
   lat,
   lng,
   count,
+  hasMore: false,
   bounds: { south: lat, north: lat, west: lng, east: lng },
 });
 const anyClusters = fc.array(
@@ -23,10 +24,7 @@ const grid = gridOver(SEOUL_BOUNDS);
 test('any area has at most 64 cells, which bounds the reply however many requests there are', () => {
   fc.assert(
     fc.property(anyArea, (area) => {
-      const { cell, bounds } = gridOver(area);
-      const rows = Math.round((bounds.north - bounds.south) / cell.lat);
-      const columns = Math.round((bounds.east - bounds.west) / cell.lng);
-      expect(rows * columns).toBeLessThanOrEqual(64);
+      expect(gridOver(area).cells.length).toBeLessThanOrEqual(64);
     }),
   );
 });

@@ -7,9 +7,10 @@ export function pinView(id: string, { category, aptFields }: ApartmentTerms): Pi
   return { id, category, lat, lng, method, priceKrw: priceMax, monthlyRentKrw };
 }
 
-export function clusterView({ count, lat, lng, bounds }: Cluster): Cluster {
+export function clusterView({ count, hasMore, lat, lng, bounds }: Cluster): Cluster {
   return {
     count,
+    hasMore,
     lat: toNearestMetre(lat),
     lng: toNearestMetre(lng),
     bounds: {

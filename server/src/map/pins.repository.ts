@@ -1,39 +1,54 @@
-import type { Grid } from '@naranhi/domain/map/clustering';
-import type { Cluster } from '@naranhi/domain/map/pins';
-import { KM_PER_DEGREE, toKilometres } from '@naranhi/domain/places/geography';
+import { type Bounds, KM_PER_DEGREE, type Point } from '@naranhi/domain/places/geography';
 import sql from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
 import { fitsSearch, type ListingSearch } from '../requests/listings.repository';
 
-/** The requests in one cell of a grid, placed at their average. */
-export interface Cell extends Cluster {
+/** The requests that were counted in one cell, placed at their average. */
+export interface Tally extends Point {
+  cell: Bounds;
+  count: number;
+  /** The smallest that hold them. */
+  bounds: Bounds;
   /** Any one of them. */
   requestId: string;
 }
 
 export interface PinsRepository {
-  /** Leaves out empty cells. Runs from south to north. */
-  listCells(search: ListingSearch, grid: Grid): Promise<Cell[]>;
+  /**
+   * Counts up to `limit` requests in each cell, in the cells' order, and leaves out empty cells.
+   * A cell holds its south and west edges.
+   */
+  tally(search: ListingSearch, cells: Bounds[], limit: number): Promise<Tally[]>;
 }
 
 export function pinsRepository(db: Connection): PinsRepository {
   return {
-    listCells(search, { cell, bounds }) {
-      const from = toKilometres({ lat: bounds.south, lng: bounds.west });
-      const to = toKilometres({ lat: bounds.north, lng: bounds.east });
+    tally(search, cells, limit) {
+      const sides = (side: keyof Bounds): number[] => cells.map((cell) => cell[side]);
+      const km = KM_PER_DEGREE;
       return db.all(sql`
-        SELECT count(*), avg(lat) AS lat, avg(lng) AS lng, (array_agg(id))[1] AS "requestId",
-          json_build_object('south', min(lat), 'north', max(lat), 'west', min(lng), 'east', max(lng))
-            AS bounds
-        FROM (
-          SELECT id, spot[0] / ${KM_PER_DEGREE.lng} AS lng, spot[1] / ${KM_PER_DEGREE.lat} AS lat
-          FROM requests
-          WHERE ${fitsSearch(search)}
-            AND spot <@ box(point(${from.x}, ${from.y}), point(${to.x}, ${to.y}))
-        ) visible
-        GROUP BY floor(lat / ${cell.lat}), floor(lng / ${cell.lng})
-        ORDER BY min(lat), min(lng)`);
+        SELECT to_jsonb(cell) - 'number' AS cell, tally.*
+        FROM unnest(${sides('south')}::float8[], ${sides('north')}::float8[],
+          ${sides('west')}::float8[], ${sides('east')}::float8[])
+          WITH ORDINALITY AS cell (south, north, west, east, number),
+        LATERAL (
+          SELECT count(*), avg(lat) AS lat, avg(lng) AS lng, (array_agg(id))[1] AS "requestId",
+            json_build_object(
+              'south', min(lat), 'north', max(lat), 'west', min(lng), 'east', max(lng)
+            ) AS bounds
+          FROM (
+            SELECT id, spot[0] / ${km.lng} AS lng, spot[1] / ${km.lat} AS lat FROM requests
+            WHERE ${fitsSearch(search)}
+              AND spot <@ box(
+                point(west * ${km.lng}, south * ${km.lat}), point(east * ${km.lng}, north * ${km.lat})
+              )
+              AND spot[0] <> east * ${km.lng} AND spot[1] <> north * ${km.lat}
+            LIMIT ${limit}
+          ) counted
+          HAVING count(*) > 0
+        ) tally
+        ORDER BY cell.number`);
     },
   };
 }

@@ -1,7 +1,8 @@
-import { DAY } from '@naranhi/domain/common/time';
+import { after, DAY } from '@naranhi/domain/common/time';
 import { mapApi } from '@naranhi/domain/map/api';
 import { boundsAround, SEOUL_BOUNDS } from '@naranhi/domain/places/geography';
 import { findRequest, monthly, phoneRequest, sellRequest } from '@naranhi/domain/test/builders';
+import { post } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { posted } from '../matches/support';
@@ -42,8 +43,15 @@ test('neighbours are one cluster when seen from afar', async () => {
   const bounds = { south: 37.514, north: 37.516, west: 127.081, east: 127.087 };
   expect(await mapSeenBy('agent')).toEqual({
     pins: [],
-    clusters: [{ count: 2, lat: 37.515, lng: 127.084, bounds }],
+    clusters: [{ count: 2, hasMore: false, lat: 37.515, lng: 127.084, bounds }],
   });
+});
+
+test('a cluster counts to 99, and then says that there are more', async () => {
+  const owner = await market.person('consumer', { plusUntil: after(market.clock.now(), DAY) });
+  for (let homes = 0; homes < 100; homes++) await post(owner, sellRequest(JAMSIL));
+
+  expect((await mapSeenBy('agent')).clusters).toMatchObject([{ count: 99, hasMore: true }]);
 });
 
 test('neighbours have a pin each when seen from near', async () => {

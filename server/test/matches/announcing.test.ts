@@ -65,3 +65,21 @@ test('a seller is not told of a new seeker', async () => {
 
   expect(await noticesOf(seller)).toEqual([]);
 });
+
+test('a seeker is told when an edit brings a listing within budget', async () => {
+  const { owner: seeker } = await posted(findRequest());
+  const { owner: seller, id } = await posted(overBudget);
+
+  await seller.call(requestsApi.edit, { id, body: sellRequest() });
+
+  expect(await noticesOf(seeker)).toMatchObject([{ kind: 'listing_matched' }]);
+});
+
+test('a seeker is not told again when a matching listing is edited', async () => {
+  const { owner: seeker } = await posted(findRequest());
+  const { owner: seller, id } = await posted(sellRequest());
+
+  await seller.call(requestsApi.edit, { id, body: sellRequest({ floor: 10 }) });
+
+  expect(await noticesOf(seeker)).toHaveLength(1);
+});

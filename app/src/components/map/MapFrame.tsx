@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: mapColors.surroundings },
   filling: { flex: 1 },
   panel: { height: 240, borderRadius: radius.section, borderWidth: 1, borderColor: colors.field },
-  credit: { paddingVertical: 2, fontSize: 11 },
+  credit: { paddingVertical: 2 },
   creditOnMap: {
     position: 'absolute',
     top: 0,

@@ -1,9 +1,8 @@
-import { groupDigits } from '@naranhi/domain/common/money';
-import type { Pins } from '@naranhi/domain/map/pins';
+import { formatCount, type Pins } from '@naranhi/domain/map/pins';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useWords } from '../../i18n/words';
+import { useWords, type Words } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { radius, shadows } from '../../theme/shape';
 import type { Loading } from '../../utils/loading';
@@ -17,7 +16,8 @@ export function MapStatus({
 }: {
   query: Loading<Pins> & { isFetching: boolean };
 }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
 
   if (query.error) {
     return (
@@ -33,21 +33,20 @@ export function MapStatus({
     );
   }
 
-  const count = query.data && countRequests(query.data);
   return (
     <Row aria-live="polite" style={styles.pill}>
       {query.isFetching && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Text step="small" color="heading">
-        {count === undefined
-          ? t('common.loading')
-          : t('places.inView', { count, total: groupDigits(count) })}
+        {query.data ? describeTotal(query.data, words) : t('common.loading')}
       </Text>
     </Row>
   );
 }
 
-function countRequests({ pins, clusters }: Pins): number {
-  return clusters.reduce((sum, { count }) => sum + count, pins.length);
+function describeTotal({ pins, clusters }: Pins, { t }: Words): string {
+  const count = clusters.reduce((sum, cluster) => sum + cluster.count, pins.length);
+  const hasMore = clusters.some((cluster) => cluster.hasMore);
+  return t('places.inView', { count, total: formatCount({ count, hasMore }) });
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,23 @@
-import { groupDigits } from '@naranhi/domain/common/money';
-import type { Pin } from '@naranhi/domain/map/pins';
+import { type Cluster, formatCount, type Pin } from '@naranhi/domain/map/pins';
 import { shortPrice } from '@naranhi/domain/map/shortPrice';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useWords } from '../../i18n/words';
-import { colors, type Tone, tones } from '../../theme/colors';
+import { type Color, colors, type Tone, tones } from '../../theme/colors';
 import { radius, shadows, TOUCH_TARGET } from '../../theme/shape';
 import { Icon, type IconName } from '../ui/Icon';
-import { Row } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 // Pins are spaced for text of about this size. The list shows the same requests at any size.
 const ON_A_PIN = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
 
-/** Small, since a marker hides the map under it from taps. */
 export function PlacePin({ icon }: { icon: IconName }): ReactElement {
   return (
-    <View style={[styles.marker, styles.place]}>
-      <Icon name={icon} color="onPrimary" />
-    </View>
+    <Balloon fill="primary" shape={styles.round}>
+      <Icon name={icon} size={22} color="onPrimary" />
+    </Balloon>
   );
 }
 
@@ -29,7 +27,7 @@ export function PricePin({ pin, isChosen }: { pin: Pin; isChosen: boolean }): Re
   const usualTone: Tone = isSeeker ? 'info' : 'primary';
   const { fill, ink } = tones[isChosen ? 'accent' : usualTone];
   return (
-    <View style={[styles.marker, styles.price, { backgroundColor: colors[fill] }]}>
+    <Balloon fill={fill} shape={styles.oblong}>
       <Row gap={2}>
         {isSeeker && <Icon name="magnify" size={14} color={ink} />}
         <Text step="caption" color={ink} {...ON_A_PIN}>
@@ -39,32 +37,52 @@ export function PricePin({ pin, isChosen }: { pin: Pin; isChosen: boolean }): Re
       <Text step={isChosen ? 'cardTitle' : 'badge'} color={ink} {...ON_A_PIN}>
         {shortPrice(pin, language)}
       </Text>
-    </View>
+    </Balloon>
   );
 }
 
-export function ClusterPin({ count }: { count: number }): ReactElement {
+export function ClusterPin({ cluster }: { cluster: Cluster }): ReactElement {
   return (
-    <View style={[styles.marker, styles.cluster]}>
+    <Balloon fill="highlight" shape={styles.round}>
       <Text step="strong" {...ON_A_PIN}>
-        {groupDigits(count)}
+        {formatCount(cluster)}
       </Text>
-    </View>
+    </Balloon>
   );
 }
 
-const tappable = { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: 8 };
+/** Points down at its place, which leaves the map's own name for the place in view. */
+function Balloon(props: { fill: Color; shape: ViewStyle; children: ReactNode }): ReactElement {
+  const fill = { backgroundColor: colors[props.fill] };
+  return (
+    <Stack gap={0} align="center">
+      <View style={[styles.body, props.shape, fill]}>{props.children}</View>
+      <View style={[styles.tip, fill]} />
+    </Stack>
+  );
+}
 
 const styles = StyleSheet.create({
-  marker: {
+  body: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
     borderWidth: 2,
     borderColor: colors.card,
     boxShadow: shadows.floating,
   },
-  place: { width: 40, height: 40, backgroundColor: colors.primary },
-  price: { ...tappable, paddingVertical: 3, borderRadius: radius.tile },
-  cluster: { ...tappable, backgroundColor: colors.highlight },
+  round: { borderRadius: radius.pill },
+  oblong: { borderRadius: radius.tile },
+  tip: {
+    width: 10,
+    height: 10,
+    marginTop: -7,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.card,
+    transform: [{ rotate: '45deg' }],
+  },
 });

@@ -1,15 +1,6 @@
-import { groupDigits } from '@naranhi/domain/common/money';
 import { circleAround, isOneSpot } from '@naranhi/domain/map/clustering';
-import type { Cluster, Pin } from '@naranhi/domain/map/pins';
-import type { District } from '@naranhi/domain/places/districts';
-import type { Place } from '@naranhi/domain/places/gazetteer';
-import {
-  type Bounds,
-  boundsAround,
-  type Point,
-  SEOUL_BOUNDS,
-} from '@naranhi/domain/places/geography';
-import { boundsOf } from '@naranhi/domain/places/locate';
+import { type Cluster, formatCount, type Pin } from '@naranhi/domain/map/pins';
+import type { Bounds, Point } from '@naranhi/domain/places/geography';
 import type { BrowseFilters } from '@naranhi/domain/requests/browse';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -19,16 +10,13 @@ import { MapFrame } from '../../components/map/MapFrame';
 import { MapStatus } from '../../components/map/MapStatus';
 import { ClusterPin, PricePin } from '../../components/map/Pins';
 import { PlaceSearchSheet } from '../../components/places/PlaceSearchSheet';
-import { gazetteer } from '../../config/seoul';
 import type { MapMarker } from '../../device/MapView';
 import { usePins } from '../../hooks/usePins';
 import { useWords } from '../../i18n/words';
 import { describePrice, dotted } from '../../utils/describeRequest';
 import { ChosenListing } from './ChosenListing';
 import { SpotSheet } from './SpotSheet';
-
-const AROUND_A_PLACE_KM = 1;
-const MARGIN_AROUND_A_CLUSTER = 1.4;
+import { viewOfCluster, viewOfDistrict, viewOfPlace } from './views';
 
 export function BrowseMap({ filters }: { filters: BrowseFilters }): ReactElement {
   // Choosing another district starts the map afresh, on that district.
@@ -72,8 +60,8 @@ function MapOfRequests({ filters }: { filters: BrowseFilters }): ReactElement {
       id: `${count} at ${lat} ${lng}`,
       lat,
       lng,
-      label: t('places.requests', { total: groupDigits(count) }),
-      view: <ClusterPin count={count} />,
+      label: t('places.requests', { total: formatCount(cluster) }),
+      view: <ClusterPin cluster={cluster} />,
       onPress: () => openCluster(cluster),
     };
   }
@@ -81,7 +69,7 @@ function MapOfRequests({ filters }: { filters: BrowseFilters }): ReactElement {
   function openCluster(cluster: Cluster): void {
     const circle = circleAround(cluster);
     if (isOneSpot(circle)) setSpot(circle);
-    else setFocus(boundsAround(circle, circle.radiusKm * MARGIN_AROUND_A_CLUSTER));
+    else setFocus(viewOfCluster(circle));
   }
 
   return (
@@ -124,15 +112,4 @@ function MapOfRequests({ filters }: { filters: BrowseFilters }): ReactElement {
       )}
     </MapFrame>
   );
-}
-
-function viewOfDistrict(district?: District): Bounds {
-  const border = gazetteer.borders.find((border) => border.district === district);
-  return border ? boundsOf(border) : SEOUL_BOUNDS;
-}
-
-function viewOfPlace(place: Place): Bounds {
-  return place.kind === 'district'
-    ? viewOfDistrict(place.district)
-    : boundsAround(place, AROUND_A_PLACE_KM);
 }

@@ -60,6 +60,7 @@ export function nameLayers(language: Language): LayerSpecification[] {
       ...names('districtNames', mapColors.areaName, {
         ...translated,
         'text-size': byZoom({ 9: 12, 12: 15 }),
+        'text-max-width': 12,
         'text-padding': 2,
       }),
       maxzoom: 13,
