@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 const mapOn = (phone) => phone.page.locator('[data-visible]').filter({ visible: true }).last();
 
 /** The bounds that the map on the screen shows. */
-export async function visibleOn(phone) {
+async function visibleOn(phone) {
   return JSON.parse(await mapOn(phone).getAttribute('data-visible'));
 }
 
