@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
 
@@ -19,11 +19,12 @@ const WAITING_SCREENS = ['RequestDetail', 'OfferDetail', 'DealRoom', 'Console'];
 export function useLocalNotifications(): void {
   const words = useWords();
   const userId = useUserId();
-  const navigation = use(NavigationContainerRefContext);
+  const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   const isInForeground = useIsInForeground();
 
   function show(notification: Omit<LocalNotification, 'channelName'>): void {
-    if (isInForeground && isShownBy(navigation?.getCurrentRoute(), notification.link)) return;
+    if (isInForeground && isShownBy(container?.getCurrentRoute(), notification.link)) return;
     void device().notifications.show({ ...notification, channelName: words.t('inbox.channel') });
   }
 
@@ -42,19 +43,19 @@ export function useLocalNotifications(): void {
   });
 
   useEffect(
-    () => device().notifications.onTap((link) => navigation?.dispatch(openLink(link))),
+    () => device().notifications.onTap((link) => navigation.dispatch(openLink(link))),
     [navigation],
   );
 
   useEffect(
     () =>
-      navigation?.addListener('state', () => {
-        const isWaiting = WAITING_SCREENS.includes(navigation.getCurrentRoute()?.name ?? '');
+      container?.addListener('state', () => {
+        const isWaiting = WAITING_SCREENS.includes(container.getCurrentRoute()?.name ?? '');
         if (!isWaiting || usePhoneStore.getState().hasAskedToNotify) return;
         usePhoneStore.setState({ hasAskedToNotify: true });
         void device().notifications.requestPermission();
       }),
-    [navigation],
+    [container],
   );
 }
 

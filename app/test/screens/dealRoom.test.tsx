@@ -38,7 +38,7 @@ test('the owner marks the deal completed', async () => {
 
   await tap('More');
   await tap(/Mark as completed/);
-  await tap('Mark as completed');
+  await tap('Yes, it is done');
 
   expect(await screen.findByText('Completed')).toBeVisible();
 });

@@ -65,7 +65,7 @@ export function DealMenu({ deal }: { deal: Deal }): ReactElement {
           icon="handshake-outline"
           title={t('deals.completeTitle')}
           detail={t('deals.completeDetail')}
-          confirmLabel={t('deals.complete')}
+          confirmLabel={t('deals.completeConfirm')}
           onConfirm={() => completeDeal(deal.id)}
           onClose={close}
         />
