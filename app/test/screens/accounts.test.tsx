@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { clientOf } from '@naranhi/dev/client';
 import { authApi } from '@naranhi/domain/accounts/api';
 import { post } from '@naranhi/domain/test/steps';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { fakeCamera } from '../fakes/camera';
 import { market } from '../support/market';
@@ -124,7 +124,8 @@ describe('the profile', () => {
 
     await openProfile(member);
 
-    expect(await screen.findByRole('button', { name: /^2.*Open requests/ })).toBeVisible();
+    const tile = await screen.findByRole('button', { name: /Open requests/ });
+    expect(await within(tile).findByText('2')).toBeVisible();
   });
 
   test('shows a new name once it is saved', async () => {

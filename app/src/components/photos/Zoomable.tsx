@@ -65,5 +65,5 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'none' },
 });

@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 const ROLE_ICONS: Record<MarketRole, IconName> = {
   consumer: 'account-outline',
   agent: 'home-city-outline',
-  phone_seller: 'cellphone',
+  phone_seller: 'storefront-outline',
   provider: 'truck-outline',
 };
 
