@@ -13,7 +13,21 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'server', include: ['server/test/**/*.test.ts'] },
+        test: {
+          name: 'server',
+          include: ['server/test/**/*.test.ts'],
+          provide: { store: 'postgres' },
+        },
+      },
+      {
+        // The same tests again, so that the in-memory stand-in cannot drift from the SQL.
+        extends: true,
+        test: {
+          name: 'memory',
+          include: ['server/test/**/*.test.ts'],
+          exclude: ['server/test/{postgres,production}/**'],
+          provide: { store: 'memory' },
+        },
       },
       {
         extends: true,

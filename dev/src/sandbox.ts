@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { Role } from '@naranhi/domain/accounts/roles';
+import { MINUTE } from '@naranhi/domain/common/time';
 import type { User } from '@naranhi/server/accounts/users.repository';
 import { createApp } from '@naranhi/server/app';
 import { secretsFrom } from '@naranhi/server/auth/secrets';
@@ -67,7 +68,8 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
 
   // A phone needs no CORS. The browser preview does.
   const app = express().use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 600 }));
-  const server = createServer(app);
+  // A slow test could otherwise reuse a connection at the moment that the server closes it.
+  const server = createServer({ keepAliveTimeout: 5 * MINUTE }, app);
   acceptConnections(io.attach(server), deps);
   await once(server.listen(port, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

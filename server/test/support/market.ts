@@ -1,19 +1,20 @@
 // Importing this gives each test an empty market: the real server, on its own port.
+import { memoryDatabase } from '@naranhi/dev/memory/database';
 import { startSandbox } from '@naranhi/dev/sandbox';
 import { openThrowawayPostgres } from '@naranhi/dev/throwawayStore';
-import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 
 export let market;
-let store;
+let postgres;
 
 beforeAll(async () => {
-  store = await openThrowawayPostgres();
+  if (inject('store') === 'postgres') postgres = await openThrowawayPostgres();
 });
 
 beforeEach(async () => {
-  await store.empty();
-  market = await startSandbox({ database: store.database });
+  await postgres?.empty();
+  market = await startSandbox({ database: postgres?.database ?? memoryDatabase() });
 });
 
 afterEach(() => market.stop());
-afterAll(() => store.close());
+afterAll(() => postgres?.close());

@@ -1,0 +1,53 @@
+import type { ReportsRepository } from '@naranhi/server/moderation/reports.repository';
+import type { SuspensionsRepository } from '@naranhi/server/moderation/suspensions.repository';
+
+import { byAge, newestFirst } from '../lists';
+import type { Tables } from '../tables';
+
+export function openReasonsOn({ reports }: Tables, targetId: string): string[] {
+  return byAge(reports.all({ targetId, status: 'open' })).map(({ reason }) => reason);
+}
+
+export function reportsRepository(tables: Tables): ReportsRepository {
+  const { reports } = tables;
+  return {
+    async add(report, reporterId) {
+      if (reports.has({ targetId: report.targetId, reporterId })) return false;
+      reports.add({ ...report, reporterId });
+      return true;
+    },
+
+    async find(id) {
+      const row = reports.first({ id });
+      if (!row) return undefined;
+      const { reporterId: _, ...report } = row;
+      return report;
+    },
+
+    openReasons: async (targetId) => openReasonsOn(tables, targetId),
+
+    // No route reads a resolution back, so only the status is kept.
+    resolveOpen: async (targetId) =>
+      reports.update({ targetId, status: 'open' }, { status: 'resolved' }).length,
+  };
+}
+
+export function suspensionsRepository({ suspensions, users }: Tables): SuspensionsRepository {
+  return {
+    add: async (suspension) => suspensions.add({ ...suspension, liftedAt: null }),
+
+    async listInForce(slice) {
+      const inForce = newestFirst(suspensions.all({ liftedAt: null }), slice);
+      return inForce.map(({ id, userId, reason, createdAt }) => {
+        const { nickname, role } = users.one({ id: userId });
+        return { id, nickname, role, reason, createdAt };
+      });
+    },
+
+    lift: async (id, liftedAt) => suspensions.update({ id, liftedAt: null }, { liftedAt })[0],
+
+    async removeAllOf(userId) {
+      suspensions.remove({ userId });
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import type { Instant } from '@naranhi/domain/common/time';
+import { offerStatusAt } from '@naranhi/domain/offers/lifeCycle';
+import type { OfferStatus } from '@naranhi/domain/offers/status';
+import type {
+  OfferRecord,
+  OffersRepository,
+  RatedOffer,
+} from '@naranhi/server/offers/offers.repository';
+
+import { byAge, newestFirst, passes } from '../lists';
+import type { Tables } from '../tables';
+
+export function offersRepository(tables: Tables): OffersRepository {
+  const { offers, requests, users, completedDeals } = tables;
+
+  function rated(offer: OfferRecord): RatedOffer {
+    return {
+      ...offer,
+      isVerified: users.has({ id: offer.offererId, verification: 'approved' }),
+      completedDeals: completedDeals.count({ userId: offer.offererId }),
+    };
+  }
+
+  function sentBy(offererId: string, now: Instant, status?: OfferStatus): OfferRecord[] {
+    return offers.all({ offererId }).filter((offer) => {
+      const request = requests.one({ id: offer.requestId });
+      return passes(status, offerStatusAt(offer, request, now));
+    });
+  }
+
+  return {
+    add: async (offer) => offers.add(offer),
+
+    async find(id) {
+      const offer = offers.first({ id });
+      return offer && rated(offer);
+    },
+
+    listOn: async (requestId) => byAge(offers.all({ requestId })).map(rated),
+
+    listSentBy: async ({ offererId, status, now }, slice) =>
+      newestFirst(sentBy(offererId, now, status), slice).map(rated),
+
+    listLiveBy: async (offererId) => offers.all({ offererId, status: 'sent' }).map(rated),
+
+    countSentBy: async (offererId, now) => ({
+      sent: sentBy(offererId, now, 'sent').length,
+      withdrawn: sentBy(offererId, now, 'withdrawn').length,
+      selected: sentBy(offererId, now, 'selected').length,
+      declined: sentBy(offererId, now, 'declined').length,
+    }),
+
+    async setStatus(id, status) {
+      offers.update({ id }, { status });
+    },
+
+    declineLive: async (requestId) =>
+      offers.update({ requestId, status: 'sent' }, { status: 'declined' }),
+  };
+}
