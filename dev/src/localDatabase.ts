@@ -19,13 +19,13 @@ export class NoDatabaseServer extends Error {
   }
 }
 
-function urlOfDatabase(name: string): string {
+export function urlOfDatabase(name: string): string {
   const url = new URL(DATABASE_URL);
   url.pathname = name;
   return url.href;
 }
 
-async function onServer(statement: string, values?: string[]): Promise<pg.QueryResult> {
+export async function onServer(statement: string, values?: string[]): Promise<pg.QueryResult> {
   const client = new pg.Client(urlOfDatabase('postgres'));
   try {
     await client.connect();
