@@ -12,6 +12,7 @@ import {
 } from '@naranhi/domain/test/builders';
 import { offerOn, post, select } from '@naranhi/domain/test/steps';
 
+import { waitForTiles } from '../support/map';
 import { tour } from '../support/shoot';
 
 async function posted(market, terms) {
@@ -66,7 +67,7 @@ tour('an agent browses and answers', async ({ market, open, t, shoot }) => {
   await phone.tap(t('browse.clearFilters'));
 
   await phone.text('잠실동').click();
-  await phone.sees(t('browse.sealed'));
+  await waitForTiles(phone);
   await shoot(phone, 'listing');
   await scrollTo(phone, t('browse.sealed'));
   await shoot(phone, 'listing-place');
