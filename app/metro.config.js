@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// Expo's default is the workspace, but both native projects ask for `index` from this folder.
+config.server.unstable_serverRoot = __dirname;
+
+module.exports = config;

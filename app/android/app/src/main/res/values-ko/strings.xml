@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">나란히</string>
+</resources>
