@@ -5,6 +5,7 @@ import { browse } from './areas/browse';
 import { common } from './areas/common';
 import { community } from './areas/community';
 import { compare } from './areas/compare';
+import { crash } from './areas/crash';
 import { deals } from './areas/deals';
 import { home } from './areas/home';
 import { inbox } from './areas/inbox';
@@ -31,6 +32,7 @@ const AREAS = {
   common,
   community,
   compare,
+  crash,
   deals,
   home,
   inbox,
