@@ -18,7 +18,7 @@ const CONTACT_PATTERNS = {
   nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?!\\d)`,
   email: '[a-z0-9] ?(?:@|골뱅이) ?[a-z][a-z0-9-]',
   link: 'https?://|www\\.|[a-z0-9]\\.(?:com|net|org|kr|me|io|ly|gl|app|link|shop)\\b',
-  spelledLink: '닷컴|\\bdot com\\b',
+  spelledLink: '(?:[a-z0-9]|네이버|지메일) ?닷컴|\\bdot com\\b',
   handle: `@${HANDLE}`,
   koreanMessenger: `${KOREAN_MESSENGER} ?(?:아이디|id)?[은는]?[ :=]{0,3}${HANDLE}`,
   // "카톡으로 PDF" and "카카오 Pay" are innocent, so looser wordings need what looks like an id.

@@ -14,6 +14,7 @@ test.each([
   '라인 abc123',
   '인스타그램 minji',
   'minji at naver dot com',
+  'minji 네이버 닷컴',
 ])('the contact in "%s" is seen through', (typed) => {
   expect(holdsContact(typed)).toBe(true);
 });
@@ -21,6 +22,7 @@ test.each([
 test.each([
   '01.17 ~ 01.19 10시',
   '101동 1203호',
+  '닷컴타워 맞은편',
   '온라인 iPhone18 최저가',
   '카톡으로 PDF 보내 드려요',
   '카카오 Pay 가능',
