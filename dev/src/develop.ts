@@ -6,25 +6,23 @@ import { CAST } from './demo/cast';
 import { addDemoDataOnce } from './demo/demoData';
 import { startPreview } from './previewServer';
 import { startSandbox } from './sandbox';
+import { onPortFrom } from './setUpProblems';
 import { codeInbox } from './standIns/codeInbox';
 
 /** Starts the API with demo data, and the browser preview, and says where they are. */
 export async function develop(database: Database, fileStore: FileStore): Promise<void> {
   await addDemoDataOnce(database, fileStore);
 
-  const api = await startSandbox({
-    database,
-    fileStore,
-    port: Number(process.env.PORT ?? 4000),
-    codes: codeInbox(({ to, code }) => console.log(`Code for ${to}: ${code}`)),
-  });
+  const codes = codeInbox(({ to, code }) => console.log(`Code for ${to}: ${code}`));
+  const api = await onPortFrom('PORT', 4000, (port) =>
+    startSandbox({ database, fileStore, port, codes }),
+  );
   startJobs(api.deps);
   console.log(`The API is at ${api.url}. Bundling the app, which takes a minute the first time…`);
 
-  const preview = await startPreview({
-    port: Number(process.env.PREVIEW_PORT ?? 4001),
-    isLive: true,
-    panel: { apiUrl: api.url, accounts: Object.values(CAST) },
-  });
+  const panel = { apiUrl: api.url, accounts: Object.values(CAST) };
+  const preview = await onPortFrom('PREVIEW_PORT', 4001, (port) =>
+    startPreview({ port, isLive: true, panel }),
+  );
   console.log(`Open ${preview.url}`);
 }

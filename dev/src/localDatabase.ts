@@ -4,13 +4,14 @@ import { fileURLToPath } from 'node:url';
 import { migrate } from '@naranhi/server/database/migrations';
 import pg from 'pg';
 
+import { SetUpProblem } from './setUpProblems';
+
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/naranhi';
 
 const MIGRATIONS = fileURLToPath(new URL('../../server/migrations', import.meta.url));
 
-/** Says in one line what to do about a PostgreSQL server that cannot be used. */
-export class NoDatabaseServer extends Error {
+class NoDatabaseServer extends SetUpProblem {
   constructor(cause: Error & { code?: string }) {
     super(
       `Cannot use PostgreSQL at ${new URL(DATABASE_URL).host} (${cause.message || cause.code}): ` +

@@ -6,7 +6,8 @@ import { diskFileStore } from '@naranhi/server/gateways/fileStore';
 import { pino } from 'pino';
 
 import { develop } from './develop';
-import { DATABASE_URL, NoDatabaseServer, prepareDatabase } from './localDatabase';
+import { DATABASE_URL, prepareDatabase } from './localDatabase';
+import { exitOnSetUpProblem } from './setUpProblems';
 
 const UPLOADS = fileURLToPath(new URL('../.cache/uploads', import.meta.url));
 
@@ -14,7 +15,5 @@ try {
   const url = await prepareDatabase(new URL(DATABASE_URL).pathname.slice(1) || 'naranhi');
   await develop(postgresDatabase(createPool(url, pino())), await diskFileStore(UPLOADS));
 } catch (error) {
-  if (!(error instanceof NoDatabaseServer)) throw error;
-  console.error(error.message);
-  process.exit(1);
+  exitOnSetUpProblem(error);
 }
