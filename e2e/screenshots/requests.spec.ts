@@ -11,6 +11,7 @@ import {
 } from '@naranhi/domain/test/builders';
 import { offerOn, post, select } from '@naranhi/domain/test/steps';
 
+import { waitForTiles } from '../support/map';
 import { tour } from '../support/shoot';
 
 const scrollTo = (phone, heading) =>
@@ -60,6 +61,7 @@ tour('a new request', async ({ market, open, t, shoot }) => {
   await phone.type(t('requests.askingPrices.sale'), '12억 5천');
   await phone.tap(t('requests.post'));
   await phone.sees(t('requests.placeNeeded'));
+  await waitForTiles(phone);
   await shoot(phone, 'form-sell-refused');
   await phone.tap(t('places.searchFor.sell'));
   await phone.type(t('places.search'), '잠실 엘스');
@@ -68,6 +70,7 @@ tour('a new request', async ({ market, open, t, shoot }) => {
     .first()
     .click();
   await phone.doesNotSee(t('requests.placeNeeded'));
+  await waitForTiles(phone);
   await shoot(phone, 'form-sell');
   await scrollTo(phone, t('requests.sections.home'));
   await shoot(phone, 'form-sell-terms');
@@ -90,6 +93,7 @@ tour('editing a request', async ({ market, open, t, shoot }) => {
   await phone.text('잠실동').click();
   await phone.tap(t('requestDetail.edit'));
   await phone.sees(t('requests.editNotice'));
+  await waitForTiles(phone);
   await shoot(phone, 'form-edit');
   await scrollTo(phone, t('requests.sections.terms'));
   await shoot(phone, 'form-find-terms');
@@ -109,5 +113,6 @@ tour('editing a request', async ({ market, open, t, shoot }) => {
   await phone.tap(t('requests.repostInstead'));
   await phone.tap(t('market.closing.confirm'));
   await phone.sees(t('requests.repostNotice'));
+  await waitForTiles(phone);
   await shoot(phone, 'form-repost');
 });
