@@ -10,11 +10,8 @@ import {
 import { activeDeal, requestWithOffers } from '@naranhi/domain/test/steps';
 import { screen } from '@testing-library/react-native';
 
-import { clearPersonalStores } from '../../src/stores/persisted';
 import { market } from '../support/market';
 import { openApp, tap, type } from '../support/openApp';
-
-beforeEach(clearPersonalStores);
 
 /** Posts a request, and opens Send offer on it from the top of Browse. */
 async function startOffer(role = 'phone_seller', terms = phoneRequest(), details = {}) {

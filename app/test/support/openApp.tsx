@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 
 import { clearCache } from '../../src/api/storedCache';
 import { startApp } from '../../src/startApp';
+import { clearPersonalStores } from '../../src/stores/persisted';
 import { usePhoneStore } from '../../src/stores/phone.store';
 import { useSessionStore } from '../../src/stores/session.store';
 import { fakeCamera } from '../fakes/camera';
@@ -50,6 +51,7 @@ beforeEach(async () => {
   useSessionStore.setState({ isRestored: false, session: null });
   usePhoneStore.setState(usePhoneStore.getInitialState());
   onlineManager.setOnline(true);
+  clearPersonalStores();
   await AsyncStorage.clear();
   await clearCache();
 });

@@ -4,9 +4,8 @@ const GAP = '[\\s\\p{Pd}._/·*()ㅡᅳ]{0,3}';
 // Digits that continue a price or a date do not start a phone number.
 const START = '(?<!\\d|\\d\\d[./-]|\\d,)';
 
-const HANDLE = '[a-z][a-z0-9_.-]{2,}';
-const KOREAN_MESSENGER =
-  '(?:카톡|카카오톡|카카오 ?아이디|오픈채팅|텔레그램|인스타(?:그램)?|위챗|라인 ?아이디)';
+const HANDLE = '\\d*[a-z][a-z0-9_.-]{2,}';
+const KOREAN_MESSENGER = `(?:카톡|${'ㅋㅌ'.normalize('NFKC')}|카카오톡|카카오 ?아이디|오픈채팅|텔레그램|인스타(?:그램)?|위챗|라인 ?아이디)`;
 const ENGLISH_MESSENGER = '\\b(?:kakao ?talk|kakao|katalk|telegram|instagram|wechat|whatsapp)';
 
 const CONTACT_PATTERNS = {
@@ -15,9 +14,9 @@ const CONTACT_PATTERNS = {
   groupedMobile: `${START}(?:0|82[ -])1[016-9][ .,~-]{0,3}\\d{3,4}[ .,~-]{0,3}\\d{4}(?!\\d)`,
   international: `\\+ ?82(?:${GAP}\\d){8}`,
   landline: `${START}0(?:2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)`,
-  nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?!\\d)`,
-  email: '[a-z0-9] ?(?:@|골뱅이) ?[a-z][a-z0-9-]',
-  link: 'https?://|www\\.|[a-z0-9]\\.(?:com|net|org|kr|me|io|ly|gl|app|link|shop)\\b',
+  nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?![\\d만원])`,
+  email: '[a-z0-9](?:@[a-z]{2}| ?@ ?[a-z-]+ ?\\. ?[a-z]| ?골뱅이)',
+  link: 'https?://|www\\.|[a-z][0-9-]{0,12}\\.(?:com|net|org|kr|me|io|ly|gl|app|link|shop|xyz)\\b',
   spelledLink: '(?:[a-z0-9]|네이버|지메일) ?닷컴|\\bdot com\\b',
   handle: `@${HANDLE}`,
   koreanMessenger: `${KOREAN_MESSENGER} ?(?:아이디|id)?[은는]?[ :=]{0,3}${HANDLE}`,
