@@ -9,7 +9,7 @@ const SMALLEST_CELL_KM = 0.01;
 export const SPOT_RADIUS_KM = 0.1;
 
 /** Cells are counted from the equator and from Greenwich, so panning does not move them. */
-export interface Grid {
+interface Grid {
   /** In degrees. */
   cellSize: { lat: number; lng: number };
   /** Those that the visible area touches. */
