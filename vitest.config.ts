@@ -31,7 +31,10 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'tools', include: ['{seoul,dev,bench}/test/**/*.test.ts'] },
+        test: {
+          name: 'tools',
+          include: ['{seoul,dev,bench}/test/**/*.test.ts', 'app/release/*.test.ts'],
+        },
       },
     ],
   },
