@@ -22,9 +22,13 @@ iframe {
 }
 
 aside {
-  width: 360px;
+  box-sizing: border-box;
+  width: 420px;
   max-height: 96dvh;
-  overflow: auto;
+  margin: 0;
+  border: 0;
+  background: inherit;
+  color: inherit;
 }
 
 h2 {
@@ -38,11 +42,17 @@ h2 {
   gap: 6px;
 }
 
+#accounts button {
+  display: flex;
+  flex-direction: column;
+}
+
 button {
   padding: 8px 12px;
   border: 0;
   border-radius: 12px;
   background: white;
+  color: inherit;
   font: inherit;
   text-align: left;
   cursor: pointer;
@@ -54,6 +64,10 @@ small {
 }
 
 #codes {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 20px;
+  min-height: 40px;
   margin: 0;
   padding: 0;
   list-style: none;
@@ -63,14 +77,42 @@ small {
   content: 'None yet.';
 }
 
-@media (width < 820px) {
+/* A narrow window has room only for the phone, so there the panel opens over it. */
+@media (width < 880px) {
+  body {
+    flex-direction: column-reverse;
+    gap: 0;
+  }
+
   iframe {
+    flex: 1;
     width: 100%;
-    height: 100%;
+    min-height: 0;
     border-radius: 0;
   }
 
+  #toggle {
+    width: 100%;
+    height: 44px;
+    background: none;
+    text-align: center;
+  }
+
   aside {
+    top: 44px;
+    width: 100%;
+    height: auto;
+    padding: 0 16px 16px;
+  }
+}
+
+@media (width >= 880px) {
+  #toggle {
     display: none;
+  }
+
+  aside {
+    position: static;
+    display: block;
   }
 }

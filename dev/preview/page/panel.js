@@ -1,6 +1,7 @@
 /* global document */
 const { apiUrl, accounts } = await (await fetch('preview.json')).json();
 const phone = document.querySelector('iframe');
+const codes = document.querySelector('#codes');
 const phoneUrl = `phone.html?api=${encodeURIComponent(apiUrl)}`;
 
 function labelled(tag, title, detail) {
@@ -21,12 +22,15 @@ async function signInAs(contact) {
   if (reply.ok) localStorage.setItem('preview.keychain', await reply.text());
   else localStorage.removeItem('preview.keychain');
   phone.src = phoneUrl;
+  document.querySelector('aside').hidePopover();
 }
 
 async function showCodes() {
   const sent = await (await fetch(`${apiUrl}/dev/codes`)).json();
   const lines = sent.slice(0, 3).map(({ to, code }) => labelled('li', code, to));
-  document.querySelector('#codes').replaceChildren(...lines);
+  // Drawing the same codes again would undo a selection that someone is about to copy.
+  const isUnchanged = lines.map((line) => line.textContent).join('') === codes.textContent;
+  if (!isUnchanged) codes.replaceChildren(...lines);
 }
 
 for (const { displayName, part, phone: contact } of accounts) {
