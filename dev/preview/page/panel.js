@@ -33,8 +33,8 @@ async function showCodes() {
   if (!isUnchanged) codes.replaceChildren(...lines);
 }
 
-for (const { displayName, part, phone: contact } of accounts) {
-  const button = labelled('button', displayName, part);
+for (const { displayName, shows, phone: contact } of accounts) {
+  const button = labelled('button', displayName, shows);
   button.addEventListener('click', () => signInAs(contact));
   document.querySelector('#accounts').append(button);
 }
