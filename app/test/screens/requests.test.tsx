@@ -75,7 +75,9 @@ describe('a new request', () => {
     await type('Exclusive area', '34평');
     await tap('Post request');
 
-    expect(await screen.findByRole('alert', { name: /34평 flat is about 84 m²/ })).toBeVisible();
+    expect(
+      await screen.findByRole('alert', { name: /34평 apartment is about 84 m²/ }),
+    ).toBeVisible();
   });
 
   test('a usual size fills in its exclusive area', async () => {

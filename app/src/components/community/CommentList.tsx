@@ -50,7 +50,7 @@ function CommentRow(props: Omit<Props, 'comments'> & { comment: Comment }): Reac
       <Byline nickname={comment.nickname} detail={whenWritten(comment, props.now, words)}>
         {comment.isByPostAuthor && <Badge tone="info" label={t('community.postAuthor')} />}
         <IconButton
-          icon="dots-horizontal"
+          icon="dots-vertical"
           label={t('community.commentOptions', { nickname })}
           onPress={() => props.onOpenMenu(comment)}
         />

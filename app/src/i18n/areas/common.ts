@@ -32,6 +32,13 @@ export const common = strings({
       network: 'Naranhi could not be reached. Check your connection.',
       timeout: 'Naranhi took too long to answer.',
     },
+    draft: {
+      restored: 'Continuing your draft',
+      discard: 'Discard',
+      title: 'Discard this draft?',
+      detail: 'What you typed here will be removed.',
+      confirm: 'Discard draft',
+    },
     justNow: 'Just now',
     yesterday: 'Yesterday',
     minutesAgo: '{{count}} min ago',
@@ -90,6 +97,13 @@ export const common = strings({
     unreachable: {
       network: '나란히에 연결하지 못했어요. 네트워크를 확인해 주세요.',
       timeout: '응답이 너무 오래 걸려요.',
+    },
+    draft: {
+      restored: '작성하던 내용을 불러왔어요',
+      discard: '지우기',
+      title: '작성하던 내용을 지울까요?',
+      detail: '여기에 입력한 내용이 사라져요.',
+      confirm: '내용 지우기',
     },
     justNow: '방금',
     yesterday: '어제',

@@ -36,7 +36,7 @@ export const compare = strings({
       deposit: 'Deposit',
       rent: 'Monthly rent',
       commission: 'Commission with VAT',
-      flat: 'Proposed flat',
+      flat: 'Proposed apartment',
       area: 'Exclusive area',
       available: 'Available from',
       visits: 'Can visit',

@@ -42,7 +42,7 @@ export const matches = strings({
     apt_find: {
       title: '조건에 맞는 매물',
       count_zero: '아직 없어요. 올라오면 알려 드릴게요.',
-      count_other: '내 조건에 모두 맞는 매물 {{count}}건',
+      count_other: '내 조건에 모두 맞는 매물 {{count}}개',
       intro: '내 조건에 모두 맞는 매물이에요. 눌러서 집주인에게 직접 제안해 보세요.',
       none: '조건에 맞는 매물이 아직 없어요',
       noneDetail: '맞는 매물이 올라오면 바로 알려 드릴게요.',
@@ -50,7 +50,7 @@ export const matches = strings({
     apt_sell: {
       title: '이런 집을 찾는 사람',
       count_zero: '아직 없어요',
-      count_other: '내 집과 조건이 맞는 요청 {{count}}건',
+      count_other: '내 집과 조건이 맞는 요청 {{count}}개',
       intro: '내 집이 조건에 모두 맞는 요청이에요. 눌러서 직접 제안해 보세요.',
       none: '이런 집을 찾는 사람이 아직 없어요',
       noneDetail: '조건이 맞는 요청이 올라오면 여기에 보여요.',

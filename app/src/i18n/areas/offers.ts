@@ -55,8 +55,8 @@ export const offers = strings({
       months: 'Add-ons kept for',
     },
     flat: {
-      title: 'Proposed flat',
-      propose: 'Propose a flat',
+      title: 'Proposed apartment',
+      propose: 'Propose an apartment',
       help: 'It is shown against what they asked for.',
       complex: 'Complex',
       area: 'Exclusive area',
@@ -158,7 +158,7 @@ export const offers = strings({
       months: '부가서비스 유지 기간',
     },
     flat: {
-      title: '추천 매물',
+      title: '제안 매물',
       propose: '매물 함께 제안하기',
       help: '요청한 조건과 비교해서 보여 드려요.',
       complex: '단지 이름',

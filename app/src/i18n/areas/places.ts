@@ -83,9 +83,9 @@ export const places = strings({
     noLocation: '위치가 꺼져 있거나 서울 밖이에요. 검색으로 찾아보세요.',
 
     pinMethods: { sale: '매매', jeonse: '전세', monthly: '월세' },
-    requests: '요청 {{total}}건',
+    requests: '요청 {{total}}개',
     inView_zero: '요청이 없어요. 지도나 필터를 넓혀 보세요.',
-    inView_other: '이 지역 요청 {{total}}건',
+    inView_other: '이 지역 요청 {{total}}개',
     pinsFailed: '요청을 불러오지 못했어요',
     atThisSpot: '이 위치의 요청',
     spotEmptied: '이곳의 요청은 방금 마감됐어요.',

@@ -33,8 +33,8 @@ export const requests = strings({
     usualAreas: 'Usual sizes',
     usualArea: '{{area}} m², about {{pyeong}}평',
     areaInPyeong:
-      'Enter the exclusive area in m². 평 usually counts shared space too: a 34평 flat is about 84 m².',
-    mayBePyeong: '{{typed}} m² is a small flat. If you mean {{typed}}평, choose a size above.',
+      'Enter the exclusive area in m². 평 usually counts shared space too: a 34평 apartment is about 84 m².',
+    mayBePyeong: '{{typed}} m² is a small apartment. If you mean {{typed}}평, choose a size above.',
     floor: 'Floor',
     floorNumber: '{{floor}}',
     method: 'Transaction method',
@@ -57,7 +57,7 @@ export const requests = strings({
     direct: 'Take direct offers',
     directHelp: {
       apt_sell: 'Home seekers can see this and make an offer, as well as agents.',
-      apt_find: 'Owners can see this and offer their flat, as well as agents.',
+      apt_find: 'Owners can see this and offer their apartment, as well as agents.',
     },
 
     model: 'Model',
@@ -98,13 +98,6 @@ export const requests = strings({
     editNotice: 'You can change a request until its first offer arrives.',
     repostInstead: 'Repost with these changes',
     repostNotice: 'This posts a new request. The earlier offers are not copied.',
-    draft: {
-      restored: 'Continuing your draft',
-      discard: 'Discard',
-      title: 'Discard this draft?',
-      detail: 'What you typed here will be removed.',
-      confirm: 'Discard draft',
-    },
   },
   ko: {
     titles: { new: '새 요청', edit: '요청 수정', repost: '다시 올리기' },
@@ -196,19 +189,12 @@ export const requests = strings({
     previewPrivacy:
       '‘{{alias}}’ 뒤에 임의의 번호가 붙은 별칭으로 표시돼요. 이름과 연락처는 내가 선택한 상대에게만 공개돼요.',
     keepEditing: '계속 작성하기',
-    post: '요청 등록',
+    post: '요청 올리기',
     posted: '요청을 올렸어요.',
     save: '수정 완료',
     saved: '요청을 수정했어요.',
     editNotice: '첫 제안이 오기 전까지만 수정할 수 있어요.',
     repostInstead: '수정한 내용으로 다시 올리기',
     repostNotice: '새 요청으로 올라가요. 이전에 받은 제안은 옮겨지지 않아요.',
-    draft: {
-      restored: '작성하던 내용을 불러왔어요',
-      discard: '지우기',
-      title: '작성하던 내용을 지울까요?',
-      detail: '여기에 입력한 내용이 사라져요.',
-      confirm: '내용 지우기',
-    },
   },
 });

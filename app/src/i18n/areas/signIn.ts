@@ -9,7 +9,7 @@ export const signIn = strings({
     email: 'E-mail address',
     sendCode: 'Send code',
     promise: 'Your name and number stay hidden',
-    promiseEnd: 'until you pick an offer.',
+    promiseEnd: 'until you select an offer.',
     otherLanguage: '한국어',
     codeHeadline: 'Enter your code',
     codeSent: 'We sent a six-digit code here.',

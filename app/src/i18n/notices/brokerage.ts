@@ -16,7 +16,10 @@ export const brokerage: NoticeTexts<typeof BROKERAGE_NOTICES> = {
       body: 'Your client asked Naranhi to handle {{subject}} in your place.',
     },
     case_waiting: { title: 'A case is waiting', body: 'Nobody holds the case for {{subject}}.' },
-    case_assigned: { title: 'Your case has its staff', body: '{{alias}} now handles {{subject}}.' },
+    case_assigned: {
+      title: 'Staff have taken your case',
+      body: '{{alias}} now handles {{subject}}.',
+    },
     case_taken_over: {
       title: 'Case taken over',
       body: '{{alias}} took {{subject}} over from you.',

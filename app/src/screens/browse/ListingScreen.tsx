@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { ListingActions } from '../../components/browse/ListingActions';
 import { OwnerRow } from '../../components/browse/OwnerRow';
-import { RequestHero } from '../../components/compare/RequestHero';
 import { PlaceMap } from '../../components/places/PlaceMap';
 import { RequestFacts } from '../../components/requests/RequestFacts';
+import { RequestHero } from '../../components/requests/RequestHero';
 import { Body } from '../../components/ui/Body';
 import { Card } from '../../components/ui/Card';
 import { PushedHeader } from '../../components/ui/Headers';

@@ -25,7 +25,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
     <PushedHeader title={t('moderation.targets.post')}>
       {post.data && !isWithheld(post) && (
         <IconButton
-          icon="dots-horizontal"
+          icon="dots-vertical"
           label={t('community.postOptions')}
           onPress={() => setIsMenuOpen(true)}
         />

@@ -10,8 +10,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { NoOffers } from '../../components/compare/NoOffers';
 import { OfferCard } from '../../components/compare/OfferCard';
-import { RequestHero } from '../../components/compare/RequestHero';
 import { SortChips } from '../../components/compare/SortChips';
+import { RequestHero } from '../../components/requests/RequestHero';
 import { useContentStyle } from '../../components/ui/Body';
 import { Button } from '../../components/ui/Button';
 import { Row, Stack } from '../../components/ui/Stack';

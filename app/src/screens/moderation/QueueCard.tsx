@@ -59,7 +59,7 @@ export function QueueCard({ item, now }: { item: QueueItem; now: Instant }): Rea
       >
         {author && (
           <IconButton
-            icon="dots-horizontal"
+            icon="dots-vertical"
             label={t('moderation.sanctions', { nickname: author.nickname })}
             onPress={() => setSheet('sanction')}
           />

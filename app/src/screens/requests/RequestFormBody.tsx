@@ -2,10 +2,10 @@ import type { Refusal } from '@naranhi/domain/api/refusal';
 import { type RequestTerms, requestTerms } from '@naranhi/domain/requests/request';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { DraftBar } from '../../components/form/DraftBar';
 import { Form } from '../../components/form/Form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { CategorySections } from '../../components/requests/form/CategorySections';
-import { DraftBar } from '../../components/requests/form/DraftBar';
 import { PreviewSheet } from '../../components/requests/form/PreviewSheet';
 import { Button } from '../../components/ui/Button';
 import type { RequestForm } from '../../hooks/useRequestForm';

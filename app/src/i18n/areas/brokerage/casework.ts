@@ -72,7 +72,7 @@ export const casework = strings({
       next: 'Next: {{name}}',
       empty: {
         live: 'No live cases',
-        unclaimed: 'Every case has its staff',
+        unclaimed: 'Every case is claimed',
         mine: 'You hold no cases',
         overdue: 'Nothing is overdue',
         stage: 'No cases at this stage',
@@ -142,7 +142,7 @@ export const casework = strings({
       forParties: '양쪽 당사자에게 공유',
     },
     queue: {
-      show: '볼 중개 건',
+      show: '중개 건 필터',
       filters: { live: '진행 중', unclaimed: '미배정', mine: '내 담당', overdue: '기한 지남' },
       dueThisWeek: '7일 내 기한',
       waiting: '{{span}}째 대기 중',

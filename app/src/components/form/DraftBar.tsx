@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useWords } from '../../../i18n/words';
-import { colors } from '../../../theme/colors';
-import { radius } from '../../../theme/shape';
-import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { useWords } from '../../i18n/words';
+import { colors } from '../../theme/colors';
+import { radius } from '../../theme/shape';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 /** Says why a form has opened with typing in it, and offers a fresh start. */
 export function DraftBar({ onDiscard }: { onDiscard(): void }): ReactElement {
@@ -19,12 +19,12 @@ export function DraftBar({ onDiscard }: { onDiscard(): void }): ReactElement {
     <Row gap={10} style={styles.bar}>
       <Icon name="file-document-edit-outline" size={18} color="heading" />
       <Text grow step="small" color="heading">
-        {t('requests.draft.restored')}
+        {t('common.draft.restored')}
       </Text>
       <Button
         look="plain"
         size="small"
-        label={t('requests.draft.discard')}
+        label={t('common.draft.discard')}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
@@ -32,9 +32,9 @@ export function DraftBar({ onDiscard }: { onDiscard(): void }): ReactElement {
           isDestructive
           worksOffline
           icon="delete-outline"
-          title={t('requests.draft.title')}
-          detail={t('requests.draft.detail')}
-          confirmLabel={t('requests.draft.confirm')}
+          title={t('common.draft.title')}
+          detail={t('common.draft.detail')}
+          confirmLabel={t('common.draft.confirm')}
           onConfirm={onDiscard}
           onClose={() => setIsAsking(false)}
         />

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
 import { describeRequest, dotted } from '../../utils/describeRequest';
-import { RequestStatusBadge } from '../requests/StatusBadges';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { RequestStatusBadge } from './StatusBadges';
 
 /** A longer price, such as a deposit with its rent, is set smaller. */
 const LONGEST_LARGE_PRICE = 16;
