@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { exitWith } from './startUp';
+
 const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
@@ -29,9 +31,9 @@ function readOrExit<Schema extends z.ZodType>(schema: Schema): z.output<Schema> 
   const parsed = schema.safeParse(process.env);
   if (parsed.success) return parsed.data;
 
-  for (const { path, message } of parsed.error.issues) {
+  const lines = parsed.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
-    console.error(process.env[name] ? `${name}: ${message}` : `${name} is not set.`);
-  }
-  process.exit(1);
+    return process.env[name] ? `${name}: ${message}` : `${name} is not set.`;
+  });
+  return exitWith(lines.join('\n'));
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+
+import { SECOND } from '@naranhi/domain/common/time';
 
 import { createApp } from './app';
 import { secretsFrom } from './auth/secrets';
@@ -9,18 +10,30 @@ import { postgresDatabase } from './database/postgres';
 import { type Dependencies, systemClock } from './dependencies';
 import { acceptConnections } from './events/connections';
 import { socketEvents } from './events/events';
-import { createSocketServer, shareEvents } from './events/socketServer';
+import { shareEvents } from './events/sharing';
+import { createSocketServer } from './events/socketServer';
 import { diskFileStore } from './gateways/fileStore';
 import { smtpMailer } from './gateways/mailer';
 import { httpSmsGateway } from './gateways/smsGateway';
+import { createHttpServer, stopKeepingAlive } from './http/httpServer';
 import { startJobs } from './jobs';
 import { createLog } from './log';
+import { checkDatabase } from './startUp';
+
+const TIME_TO_STOP = 20 * SECOND;
 
 const settings = readServerSettings();
 const log = createLog(settings.LOG_LEVEL);
+// Node would print the error's message, which the log leaves out on purpose.
+process.on('uncaughtException', (err) => {
+  log.fatal({ err }, 'crashed');
+  process.exit(1);
+});
+
 const pool = createPool(settings.DATABASE_URL, log);
+await checkDatabase(pool);
 const io = createSocketServer();
-const stopSharingEvents = shareEvents(io, settings.DATABASE_URL, log);
+const stopSharingEvents = await shareEvents(io, settings.DATABASE_URL, log);
 
 const deps: Dependencies = {
   database: postgresDatabase(pool),
@@ -33,13 +46,22 @@ const deps: Dependencies = {
   log,
 };
 
-const server = createServer(createApp(deps, settings.TRUSTED_PROXIES));
+const toldToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+const server = createHttpServer(createApp(deps, settings.TRUSTED_PROXIES));
 acceptConnections(io.attach(server), deps);
 await once(server.listen(settings.PORT, settings.HOST), 'listening');
 log.info({ address: server.address() }, 'listening');
 const stopJobs = startJobs(deps);
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+await toldToStop;
 log.info('stopping');
+setTimeout(() => {
+  log.warn('stopped with connections still open');
+  process.exit(1);
+}, TIME_TO_STOP).unref();
+
+stopKeepingAlive(server);
 await Promise.all([stopJobs(), io.close()]);
-await Promise.all([stopSharingEvents(), pool.end()]);
+await pool.end();
+// Last, so that the events of the last transactions go out.
+await stopSharingEvents();

@@ -3,16 +3,19 @@ import { createPool } from './database/pool';
 import { postgresDatabase } from './database/postgres';
 import { systemClock } from './dependencies';
 import { socketEvents } from './events/events';
-import { createSocketServer, shareEvents } from './events/socketServer';
+import { shareEvents } from './events/sharing';
+import { createSocketServer } from './events/socketServer';
 import { createLog } from './log';
 import { runCommand } from './operator/commands';
+import { checkDatabase } from './startUp';
 
 const databaseUrl = readDatabaseUrl();
 const log = createLog('error');
 const pool = createPool(databaseUrl, log);
+await checkDatabase(pool);
 // No socket connects here. This one only passes events on to the running servers.
 const io = createSocketServer();
-const stopSharingEvents = shareEvents(io, databaseUrl, log);
+const stopSharingEvents = await shareEvents(io, databaseUrl, log);
 
 const core = { database: postgresDatabase(pool), clock: systemClock, events: socketEvents(io) };
 const { succeeded, output } = await runCommand(core, process.argv.slice(2));

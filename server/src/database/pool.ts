@@ -15,6 +15,11 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     types,
     connectionTimeoutMillis: 10 * SECOND,
     statement_timeout: 10 * SECOND,
+    // A process that hangs, or is cut off, must not hold its locks for ever.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+    // A connection that only listens would otherwise never learn that its server has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
   });
   // An error event with no listener ends the process. The pool replaces a lost connection itself,
   // and a statement that was running on it is rejected.
