@@ -61,6 +61,7 @@ button {
 small {
   display: block;
   color: #44474d;
+  word-break: keep-all;
 }
 
 #codes {

@@ -50,7 +50,7 @@ export const CAST = {
     displayName: '최도윤',
     phone: '+821000000011',
     business: { businessName: '도윤모바일', registrationNumber: '000-11-20417' },
-    shows: 'Phone seller: live offers, ten completed deals',
+    shows: 'Phone seller: a live offer, ten completed deals',
   },
   internetProvider: {
     role: 'provider',

@@ -132,9 +132,9 @@ async function homesOnOffer(town: Town): Promise<void> {
       notes: inTurn(NOTES, turn),
     });
 
-    if (turn % 4 === 0) {
+    if (turn % 5 === 2) {
       town.minutesLater(95);
-      await offer(inTurn([town.agent, town.discountAgent], turn / 4), request, {
+      await offer(inTurn([town.agent, town.discountAgent], turn), request, {
         priceKrw: price.priceMax,
         monthlyRentKrw: price.monthlyRentKrw,
         commissionPct: 0.3,
