@@ -2,7 +2,9 @@ import type { Instant } from '@naranhi/domain/common/time';
 import sql from 'sql-template-tag';
 
 import { type User, USER_COLUMNS } from '../accounts/users.repository';
+import { inBatches } from '../database/batching';
 import type { Connection } from '../database/connection';
+import { anyId } from '../database/filters';
 
 export interface Session {
   id: string;
@@ -25,7 +27,18 @@ export interface SessionsRepository {
   removeExpired(now: Instant): Promise<void>;
 }
 
+type SessionRow = Omit<Session, 'id'> & User & { sessionId: string };
+
 export function sessionsRepository(db: Connection): SessionsRepository {
+  // Every call reads its session afresh, so calls that arrive together share one statement.
+  const findAmongOthers = inBatches((ids: string[]) =>
+    db.all<SessionRow>(sql`
+      SELECT sessions.id AS "sessionId", user_id AS "userId", proven_contact AS "provenContact",
+        generation, expires_at AS "expiresAt", ${USER_COLUMNS}
+      FROM sessions LEFT JOIN users ON users.id = sessions.user_id
+      WHERE sessions.id = ${anyId(ids)}`),
+  );
+
   return {
     async add({ id, userId, provenContact, generation, expiresAt }) {
       await db.run(sql`
@@ -34,13 +47,10 @@ export function sessionsRepository(db: Connection): SessionsRepository {
     },
 
     async findWithUser(id) {
-      const row = await db.first<Omit<Session, 'id'> & User>(sql`
-        SELECT user_id AS "userId", proven_contact AS "provenContact", generation,
-          expires_at AS "expiresAt", ${USER_COLUMNS}
-        FROM sessions LEFT JOIN users ON users.id = sessions.user_id
-        WHERE sessions.id = ${id}`);
+      const row = (await findAmongOthers(id)).find(({ sessionId }) => sessionId === id);
       if (!row) return undefined;
-      const { userId, provenContact, generation, expiresAt, ...user } = row;
+
+      const { sessionId, userId, provenContact, generation, expiresAt, ...user } = row;
       const session = { id, userId, provenContact, generation, expiresAt };
       return { session, user: userId ? user : undefined };
     },
