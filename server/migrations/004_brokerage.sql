@@ -41,9 +41,12 @@ CREATE TABLE brokerage_cases (
 CREATE UNIQUE INDEX one_live_case_a_deal ON brokerage_cases (deal_id) WHERE is_live;
 CREATE INDEX cases_by_deal ON brokerage_cases (deal_id);
 CREATE INDEX cases_by_stage ON brokerage_cases (stage, created_at, id);
-CREATE INDEX cases_in_queue ON brokerage_cases (queue_at, id) WHERE is_live;
+CREATE INDEX cases_ended_by_staff ON brokerage_cases (staff_id, stage, created_at, id)
+  WHERE NOT is_live;
+CREATE INDEX cases_in_queue ON brokerage_cases (queue_at, id, stage, due_on) WHERE is_live;
+CREATE INDEX cases_unclaimed ON brokerage_cases (queue_at, id) WHERE is_live AND staff_id IS NULL;
 CREATE INDEX cases_in_queue_by_staff ON brokerage_cases (staff_id, queue_at, id) WHERE is_live;
-CREATE INDEX cases_by_deadline ON brokerage_cases (due_on) WHERE due_on IS NOT NULL;
+CREATE INDEX cases_by_deadline ON brokerage_cases (due_on) WHERE is_live;
 CREATE INDEX cases_by_reminder ON brokerage_cases (remind_at) WHERE remind_at IS NOT NULL;
 
 -- Only added to.

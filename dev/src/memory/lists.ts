@@ -1,3 +1,4 @@
+import { MOST_COUNTED } from '@naranhi/domain/common/counting';
 import type { Position, Slice } from '@naranhi/server/database/paging';
 
 export function sortedBy<Row>(rows: Row[], keyOf: (row: Row) => string | number): Row[] {
@@ -29,4 +30,8 @@ export function newestFirst<Row extends Position>(rows: Row[], { after, limit }:
 /** A filter that was not given lets every value through. */
 export function passes<Value>(filter: Value | undefined, value: Value): boolean {
   return filter === undefined || filter === value;
+}
+
+export function countOf(rows: unknown[]): number {
+  return Math.min(rows.length, MOST_COUNTED);
 }

@@ -4,6 +4,7 @@ import type { Day, Instant } from '@naranhi/domain/common/time';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
+import { countOf } from '../database/counting';
 import { andIf } from '../database/filters';
 import { newestFirst, type Slice } from '../database/paging';
 import type { FiledCase } from './caseRecord';
@@ -49,6 +50,10 @@ function matching({ stage, isUnclaimed, staffId, dueBefore }: CaseFilter): Sql {
     ${andIf(dueBefore, sql`due_on < ${dueBefore}`)}`;
 }
 
+function countWhere(condition: Sql): Sql {
+  return countOf(sql`SELECT FROM brokerage_cases WHERE ${condition}`);
+}
+
 export function casesRepository(db: Connection): CasesRepository {
   return {
     find: (id) => db.first(sql`${CASES} WHERE id = ${id}`),
@@ -67,15 +72,14 @@ export function casesRepository(db: Connection): CasesRepository {
       db.one(sql`
         SELECT
           json_build_object(
-            'visit', count(*) FILTER (WHERE stage = 'visit'),
-            'contract', count(*) FILTER (WHERE stage = 'contract'),
-            'registration', count(*) FILTER (WHERE stage = 'registration'),
-            'done', (SELECT count(*) FROM brokerage_cases WHERE stage = 'done')
+            'visit', ${countWhere(sql`stage = 'visit'`)},
+            'contract', ${countWhere(sql`stage = 'contract'`)},
+            'registration', ${countWhere(sql`stage = 'registration'`)},
+            'done', ${countWhere(sql`stage = 'done'`)}
           ) AS stages,
-          count(*) FILTER (WHERE staff_id IS NULL) AS unclaimed,
-          count(*) FILTER (WHERE due_on < ${first}) AS overdue,
-          count(*) FILTER (WHERE due_on BETWEEN ${first} AND ${last}) AS "dueThisWeek"
-        FROM brokerage_cases WHERE is_live`),
+          ${countWhere(sql`is_live AND staff_id IS NULL`)} AS unclaimed,
+          ${countWhere(sql`is_live AND due_on < ${first}`)} AS overdue,
+          ${countWhere(sql`is_live AND due_on BETWEEN ${first} AND ${last}`)} AS "dueThisWeek"`),
 
     lock: (id) => db.first(sql`${CASES} WHERE id = ${id} FOR NO KEY UPDATE`),
 

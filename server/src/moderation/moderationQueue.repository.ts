@@ -4,6 +4,7 @@ import type { QueueItem } from '@naranhi/domain/moderation/report';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
+import { countOf } from '../database/counting';
 import { newestFirst, oldestFirst, type Slice } from '../database/paging';
 import { isOpenAt } from '../requests/requests.repository';
 import { openReasonsOn } from './reports.repository';
@@ -77,8 +78,9 @@ export function moderationQueueRepository(db: Connection): ModerationQueueReposi
 
     count: () =>
       db.one(sql`
-        SELECT (SELECT count(DISTINCT target_id) FROM reports WHERE status = 'open') AS reported,
-          (SELECT count(*) FROM ${HIDDEN} targets) AS hidden,
-          (SELECT count(*) FROM suspensions WHERE lifted_at IS NULL) AS suspended`),
+        SELECT
+          ${countOf(sql`SELECT DISTINCT target_id FROM reports WHERE status = 'open'`)} AS reported,
+          ${countOf(sql`SELECT FROM ${HIDDEN} targets`)} AS hidden,
+          ${countOf(sql`SELECT FROM suspensions WHERE lifted_at IS NULL`)} AS suspended`),
   };
 }

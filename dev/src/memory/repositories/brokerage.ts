@@ -4,7 +4,7 @@ import type { CaseMessagesRepository } from '@naranhi/server/brokerage/caseMessa
 import type { FiledCase } from '@naranhi/server/brokerage/caseRecord';
 import type { CaseFilter, CasesRepository } from '@naranhi/server/brokerage/cases.repository';
 
-import { newestFirst, oldestFirst, passes } from '../lists';
+import { countOf, newestFirst, oldestFirst, passes } from '../lists';
 import type { Tables } from '../tables';
 import { dealsOf } from './deals';
 
@@ -37,15 +37,16 @@ export function casesRepository(tables: Tables): CasesRepository {
 
     count: async ({ first, last }) => ({
       stages: {
-        visit: cases.count({ stage: 'visit' }),
-        contract: cases.count({ stage: 'contract' }),
-        registration: cases.count({ stage: 'registration' }),
-        done: cases.count({ stage: 'done' }),
+        visit: countOf(cases.all({ stage: 'visit' })),
+        contract: countOf(cases.all({ stage: 'contract' })),
+        registration: countOf(cases.all({ stage: 'registration' })),
+        done: countOf(cases.all({ stage: 'done' })),
       },
-      unclaimed: liveCases({ isUnclaimed: true }).length,
-      overdue: liveCases({ dueBefore: first }).length,
-      dueThisWeek: liveCases({}).filter(({ dueOn }) => dueOn && dueOn >= first && dueOn <= last)
-        .length,
+      unclaimed: countOf(liveCases({ isUnclaimed: true })),
+      overdue: countOf(liveCases({ dueBefore: first })),
+      dueThisWeek: countOf(
+        liveCases({}).filter(({ dueOn }) => dueOn && dueOn >= first && dueOn <= last),
+      ),
     }),
 
     lock: async (id) => cases.first({ id }),

@@ -6,7 +6,7 @@ import type {
   QueueRecord,
 } from '@naranhi/server/moderation/moderationQueue.repository';
 
-import { byAge, newestFirst, oldestFirst } from '../lists';
+import { byAge, countOf, newestFirst, oldestFirst } from '../lists';
 import type { Tables } from '../tables';
 import { openReasonsOn } from './moderation';
 import { isOpenAt } from './requests';
@@ -90,9 +90,9 @@ export function moderationQueueRepository(tables: Tables): ModerationQueueReposi
       itemsOf(tables, newestFirst(hiddenTargets(tables), slice), now),
 
     count: async () => ({
-      reported: reportedTargets(tables).length,
-      hidden: hiddenTargets(tables).length,
-      suspended: tables.suspensions.count({ liftedAt: null }),
+      reported: countOf(reportedTargets(tables)),
+      hidden: countOf(hiddenTargets(tables)),
+      suspended: countOf(tables.suspensions.all({ liftedAt: null })),
     }),
   };
 }
