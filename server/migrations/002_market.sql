@@ -10,31 +10,11 @@ CREATE TABLE requests (
   offer_count integer NOT NULL CHECK (offer_count >= 0),
   offers_seen_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
-  expires_at timestamptz(3) NOT NULL,
-
-  -- The parts of the terms that are searched.
-  category text NOT NULL GENERATED ALWAYS AS (terms ->> 'category') STORED,
-  direct_visible boolean GENERATED ALWAYS AS ((terms -> 'directVisible')::boolean) STORED,
-  district text GENERATED ALWAYS AS (terms #>> '{aptFields,district}') STORED,
-  method text GENERATED ALWAYS AS (terms #>> '{aptFields,method}') STORED,
-  price_min bigint GENERATED ALWAYS AS ((terms #> '{aptFields,priceMin}')::bigint) STORED,
-  price_max bigint GENERATED ALWAYS AS ((terms #> '{aptFields,priceMax}')::bigint) STORED,
-  -- In kilometres, as toKilometres in the domain works them out.
-  spot point GENERATED ALWAYS AS (point(
-    (terms #> '{aptFields,lng}')::float8 * 88.16,
-    (terms #> '{aptFields,lat}')::float8 * 111.195
-  )) STORED,
-  model text GENERATED ALWAYS AS (terms #>> '{phoneFields,model}') STORED,
-  capacity_gb integer GENERATED ALWAYS AS ((terms #> '{phoneFields,capacityGb}')::integer) STORED,
-  subscription text GENERATED ALWAYS AS (terms #>> '{phoneFields,subscription}') STORED,
-
-  CONSTRAINT prices_in_order CHECK (price_min > 0 AND price_min <= price_max)
+  expires_at timestamptz(3) NOT NULL
 );
 CREATE INDEX requests_by_owner ON requests (owner_id, created_at, id);
 CREATE INDEX requests_by_original ON requests (repost_of) WHERE repost_of IS NOT NULL;
-CREATE INDEX requests_open_by_age ON requests (created_at, id) WHERE status = 'open';
 CREATE INDEX requests_open_by_expiry ON requests (expires_at) WHERE status = 'open';
-CREATE INDEX requests_open_by_spot ON requests USING gist (spot) WHERE status = 'open';
 
 CREATE TABLE offers (
   id uuid PRIMARY KEY,
@@ -50,7 +30,8 @@ CREATE TABLE offers (
   ) STORED
 );
 CREATE INDEX offers_by_request ON offers (request_id, created_at);
-CREATE INDEX offers_by_offerer ON offers (offerer_id, created_at, id);
+-- With the status in it, a sender's offers are filtered and counted without reading their rows.
+CREATE INDEX offers_by_offerer ON offers (offerer_id, created_at, id, status) INCLUDE (request_id);
 CREATE UNIQUE INDEX one_active_offer_a_sender ON offers (request_id, offerer_id)
   WHERE status <> 'withdrawn';
 CREATE UNIQUE INDEX one_selected_offer_a_request ON offers (request_id) WHERE status = 'selected';

@@ -16,7 +16,7 @@ export interface Bounds {
 
 export const SEOUL_BOUNDS: Bounds = { south: 37.41, north: 37.72, west: 126.74, east: 127.2 };
 
-/** Seoul is small enough to treat as flat. The `requests.spot` column uses the same factors. */
+/** Seoul is small enough to treat as flat. The `listings` table uses the same factors. */
 export const KM_PER_DEGREE = { lat: 111.195, lng: 88.16 };
 
 export function isInSeoul(point: Point): boolean {

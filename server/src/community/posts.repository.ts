@@ -96,21 +96,25 @@ export function postsRepository(db: Connection): PostsRepository {
 
     // The index gives every match, in no order, so it is fast only for rare words. A common word
     // fills its page from the latest posts. PostgreSQL cannot tell beforehand which a word is.
-    async search(words, filter, slice) {
-      const searchAmong = (candidates: Sql): Promise<SeenPost[]> =>
-        db.all(sql`
-          WITH posts AS (SELECT * FROM posts WHERE ${fits(filter)} ${candidates})
-          ${postsSeenBy(filter.viewerId)} WHERE ${holdsAll(words)} ${newestFirst('posts', slice)}`);
-
-      const recent = await searchAmong(
-        newestFirst('posts', { ...slice, limit: RECENT_POSTS_SCANNED }),
-      );
-      if (recent.length === slice.limit) return recent;
-      // OFFSET 0 keeps the planner from walking every post by age in place of using the index.
-      return searchAmong(
-        sql`AND search_keys(search_text) @> search_keys(${words.join(' ')}) OFFSET 0`,
-      );
-    },
+    search: (words, filter, slice) =>
+      db.all(sql`
+        WITH recent AS (
+          SELECT id FROM (
+            SELECT * FROM posts WHERE ${fits(filter)}
+            ${newestFirst('posts', { ...slice, limit: RECENT_POSTS_SCANNED })}
+          ) posts
+          WHERE ${holdsAll(words)} ${newestFirst('posts', slice)}
+        ), indexed AS MATERIALIZED (
+          SELECT id, created_at FROM posts
+          WHERE (SELECT count(*) FROM recent) < ${slice.limit}
+            AND search_keys(search_text) @> search_keys(${words.join(' ')})
+            AND ${fits(filter)} AND ${holdsAll(words)}
+        )
+        ${postsSeenBy(filter.viewerId)}
+        WHERE id = ANY(ARRAY(
+          TABLE recent UNION ALL (SELECT id FROM indexed WHERE true ${newestFirst('indexed', slice)})
+        ))
+        ORDER BY created_at DESC, id DESC`),
 
     lock: (id, viewerId) =>
       db.first(sql`${postsSeenBy(viewerId)} WHERE id = ${id} FOR NO KEY UPDATE`),

@@ -4,6 +4,8 @@ import type { Sql } from 'sql-template-tag';
 /** Runs statements written with the `sql` tag, whose values always travel as parameters. */
 export interface Connection {
   all<Row>(statement: Sql): Promise<Row[]>;
+  /** As `all`, but planned for these very values: a rare filter needs another plan than a common one. */
+  search<Row>(statement: Sql): Promise<Row[]>;
   first<Row>(statement: Sql): Promise<Row | undefined>;
   /** For a statement that always gives a row, such as a count. */
   one<Row>(statement: Sql): Promise<Row>;
@@ -27,6 +29,7 @@ export function connectionOver(client: pg.Pool | pg.PoolClient): Connection {
 
   return {
     all: async (statement) => (await query(statement)).rows,
+    search: async ({ text, values }) => (await client.query(text, values)).rows,
     first: async (statement) => (await query(statement)).rows[0],
     one: async (statement) => (await query(statement)).rows[0],
     run: async (statement) => (await query(statement)).rowCount ?? 0,

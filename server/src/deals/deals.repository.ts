@@ -5,6 +5,7 @@ import type { RequestTerms } from '@naranhi/domain/requests/request';
 import sql from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
+import { anyId } from '../database/filters';
 import { newestFirst, type Slice } from '../database/paging';
 
 export interface DealRecord {
@@ -65,12 +66,15 @@ export function dealsRepository(db: Connection): DealsRepository {
 
     findByChat: (chatId) => db.first(sql`${DEALS} WHERE chat_id = ${chatId}`),
 
-    findByOffers: (offerIds) => db.all(sql`${DEALS} WHERE offer_id = ANY(${offerIds})`),
+    findByOffers: (offerIds) => db.all(sql`${DEALS} WHERE offer_id = ${anyId(offerIds)}`),
 
+    // With OR, every deal of a busy agent would be read and sorted for each page.
     listOf: (partyId, slice) =>
       db.all(sql`
-        ${DEALS} WHERE (owner_id = ${partyId} OR offerer_id = ${partyId})
-        ${newestFirst('deals', slice)}`),
+        (${DEALS} WHERE owner_id = ${partyId} ${newestFirst('deals', slice)})
+        UNION ALL
+        (${DEALS} WHERE offerer_id = ${partyId} ${newestFirst('deals', slice)})
+        ORDER BY "createdAt" DESC, id DESC LIMIT ${slice.limit}`),
 
     lock: (id) => db.first(sql`${DEALS} WHERE id = ${id} FOR NO KEY UPDATE`),
 

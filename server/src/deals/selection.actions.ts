@@ -8,7 +8,7 @@ import type { RevealedContact } from '@naranhi/domain/offers/offer';
 
 import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
-import { type LockedOffer, lockOffer } from '../offers/withdrawal.actions';
+import type { LockedOffer } from '../offers/offers.repository';
 import { endRequest } from '../requests/ending.actions';
 import { ownedBy } from '../requests/reading.actions';
 import { transact, type Work } from '../work';
@@ -17,7 +17,7 @@ import { dealView } from './deals.views';
 
 export function selectOffer(core: Core, owner: User, offerId: string): Promise<Deal> {
   return transact(core, async (work) => {
-    const { offer, request } = await lockOffer(work, offerId);
+    const { offer, request } = found(await work.offers.lock(offerId));
     ownedBy(owner, request);
     if (offer.status === 'selected') {
       const [existing] = await work.deals.findByOffers([offerId]);
@@ -25,8 +25,7 @@ export function selectOffer(core: Core, owner: User, offerId: string): Promise<D
     }
     enforce(refusalUnlessLive(offer, request, work.now));
 
-    await work.offers.setStatus(offerId, 'selected');
-    await endRequest(work, request, 'selected');
+    await endRequest(work, request, { status: 'selected', offerId });
     return dealView(await openDeal(work, owner, { offer, request }), owner);
   });
 }

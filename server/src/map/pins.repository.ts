@@ -27,7 +27,7 @@ export function pinsRepository(db: Connection): PinsRepository {
     tally(search, cells, limit) {
       const sides = (side: keyof Bounds): number[] => cells.map((cell) => cell[side]);
       const km = KM_PER_DEGREE;
-      return db.all(sql`
+      return db.search(sql`
         SELECT to_jsonb(cell) - 'number' AS cell, tally.*
         FROM unnest(${sides('south')}::float8[], ${sides('north')}::float8[],
           ${sides('west')}::float8[], ${sides('east')}::float8[])
@@ -38,12 +38,12 @@ export function pinsRepository(db: Connection): PinsRepository {
               'south', min(lat), 'north', max(lat), 'west', min(lng), 'east', max(lng)
             ) AS bounds
           FROM (
-            SELECT id, spot[0] / ${km.lng} AS lng, spot[1] / ${km.lat} AS lat FROM requests
+            SELECT id, x / ${km.lng} AS lng, y / ${km.lat} AS lat FROM listings
             WHERE ${fitsSearch(search)}
-              AND spot <@ box(
+              AND point(x, y) <@ box(
                 point(west * ${km.lng}, south * ${km.lat}), point(east * ${km.lng}, north * ${km.lat})
               )
-              AND spot[0] <> east * ${km.lng} AND spot[1] <> north * ${km.lat}
+              AND x <> east * ${km.lng} AND y <> north * ${km.lat}
             LIMIT ${limit}
           ) counted
           HAVING count(*) > 0

@@ -5,8 +5,8 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
 import { andIf } from '../database/filters';
-import { newestFirst, type Slice } from '../database/paging';
-import { fitsSearch, type Listing, listingsSeenBy } from '../requests/listings.repository';
+import type { Slice } from '../database/paging';
+import { fitsSearch, type Listing, listingsWhere } from '../requests/listings.repository';
 
 /** Asks for other people's open requests on the other side of the viewer's terms. */
 export interface MatchSearch {
@@ -27,19 +27,14 @@ export interface MatchesRepository {
   listOwnerIds(search: MatchSearch): Promise<string[]>;
 }
 
-const AREA = sql`(terms #> '{aptFields,areaM2}')::float8`;
-const RENT = sql`(terms #> '{aptFields,monthlyRentKrw}')::bigint`;
-const MOVE_IN_DATE = sql`(terms #>> '{aptFields,moveInDate}')::date`;
-const SEARCH_AREA = sql`circle(spot, (terms #> '{aptFields,radiusKm}')::float8)`;
-
 function isMatchingHome({ terms: { aptFields: wanted }, ...viewer }: MatchSearch): Sql {
   const { method, priceMin, priceMax, lat, lng, radiusKm } = wanted;
   const filters = { method, priceMin, priceMax, lat, lng, radiusKm };
   return sql`
     ${fitsSearch({ ...viewer, ...filters, categories: ['apt_sell'] })}
-    AND ${AREA} >= ${wanted.areaM2}
-    AND ${MOVE_IN_DATE} <= ${wanted.moveInDate}
-    ${andIf(wanted.monthlyRentKrw, sql`${RENT} <= ${wanted.monthlyRentKrw}`)}`;
+    AND area_m2 >= ${wanted.areaM2}
+    AND move_in_date <= ${wanted.moveInDate}
+    ${andIf(wanted.monthlyRentKrw, sql`monthly_rent <= ${wanted.monthlyRentKrw}`)}`;
 }
 
 function isMatchingSeeker({ terms: { aptFields: home }, ...viewer }: MatchSearch): Sql {
@@ -48,10 +43,10 @@ function isMatchingSeeker({ terms: { aptFields: home }, ...viewer }: MatchSearch
   // The category is spelt out again so that the planner may use the partial index on search areas.
   return sql`
     ${fitsSearch({ ...viewer, method, priceMin, priceMax, categories: ['apt_find'] })}
-    AND category = 'apt_find' AND ${SEARCH_AREA} @> circle(point(${x}, ${y}), 0)
-    AND ${AREA} <= ${home.areaM2}
-    AND ${MOVE_IN_DATE} >= ${home.moveInDate}
-    ${andIf(home.monthlyRentKrw, sql`${RENT} >= ${home.monthlyRentKrw}`)}`;
+    AND category = 'apt_find' AND circle(point(x, y), radius_km) @> circle(point(${x}, ${y}), 0)
+    AND area_m2 <= ${home.areaM2}
+    AND move_in_date >= ${home.moveInDate}
+    ${andIf(home.monthlyRentKrw, sql`monthly_rent >= ${home.monthlyRentKrw}`)}`;
 }
 
 function isMatch(search: MatchSearch): Sql {
@@ -60,20 +55,17 @@ function isMatch(search: MatchSearch): Sql {
 
 export function matchesRepository(db: Connection): MatchesRepository {
   return {
-    list: (search, slice) =>
-      db.all(sql`
-        ${listingsSeenBy(search.viewerId)}
-        WHERE ${isMatch(search)} ${newestFirst('requests', slice)}`),
+    list: (search, slice) => db.search(listingsWhere(isMatch(search), search.viewerId, slice)),
 
     async count(search) {
       const { count } = await db.one<{ count: number }>(sql`
-        SELECT count(*) FROM requests WHERE ${isMatch(search)}`);
+        SELECT count(*) FROM listings WHERE ${isMatch(search)}`);
       return count;
     },
 
     async listOwnerIds(search) {
       const owners = await db.all<{ id: string }>(sql`
-        SELECT DISTINCT owner_id AS id FROM requests WHERE ${isMatch(search)}`);
+        SELECT DISTINCT owner_id AS id FROM listings WHERE ${isMatch(search)}`);
       return owners.map(({ id }) => id);
     },
   };

@@ -7,7 +7,8 @@ import { statusAt } from '@naranhi/domain/requests/lifeCycle';
 import type { User } from '../accounts/users.repository';
 import { type LockedWriting, lockWriting } from '../community/access';
 import type { Core } from '../dependencies';
-import { type LockedOffer, lockOffer, withdrawIfLive } from '../offers/withdrawal.actions';
+import type { LockedOffer } from '../offers/offers.repository';
+import { withdrawIfLive } from '../offers/withdrawal.actions';
 import { endRequest } from '../requests/ending.actions';
 import type { RequestRecord } from '../requests/requests.repository';
 import { transact, type Work } from '../work';
@@ -19,7 +20,7 @@ type LockedTarget = LockedWriting | LockedOffer | { request: RequestRecord };
 
 async function lockTarget(work: Work, moderator: User, target: Target): Promise<LockedTarget> {
   if (isWriting(target)) return lockWriting(work, moderator, target);
-  if (target.targetType === 'offer') return lockOffer(work, target.targetId);
+  if (target.targetType === 'offer') return found(await work.offers.lock(target.targetId));
   return { request: found(await work.requests.lock(target.targetId)) };
 }
 
@@ -79,7 +80,7 @@ async function takeDownOffer(work: Work, locked: LockedOffer, reason: string): P
 
 async function takeDownRequest(work: Work, request: RequestRecord, reason: string): Promise<void> {
   if (statusAt(request, work.now) !== 'open') return;
-  await endRequest(work, request, 'closed');
+  await endRequest(work, request, { status: 'closed' });
   work.notify(request.ownerId, {
     kind: 'request_taken_down',
     link: { to: 'request', id: request.id },

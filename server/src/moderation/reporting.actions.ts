@@ -8,7 +8,6 @@ import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { type LockedWriting, lockWriting } from '../community/access';
 import type { Core } from '../dependencies';
-import { lockOffer } from '../offers/withdrawal.actions';
 import { transact, type Work } from '../work';
 import { hideForReview } from './hiding.actions';
 import { refreshQueue } from './queue.actions';
@@ -39,7 +38,7 @@ export function fileReport(
 /** Locks an offer or a request that the reporter may see, and gives the id of its author. */
 async function lockOnMarket(work: Work, reporter: User, report: Report): Promise<string> {
   if (report.targetType === 'offer') {
-    const { offer, request } = await lockOffer(work, report.targetId);
+    const { offer, request } = found(await work.offers.lock(report.targetId));
     if ([offer.offererId, request.ownerId].includes(reporter.id)) return offer.offererId;
   } else {
     const { ownerId, terms } = found(await work.requests.lock(report.targetId));

@@ -7,6 +7,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Connection } from '../database/connection';
 import { andIf } from '../database/filters';
 import { newestFirst, type Slice } from '../database/paging';
+import { REQUEST_COLUMNS, type RequestRecord, REQUESTS } from '../requests/requests.repository';
 
 export interface OfferRecord {
   id: string;
@@ -25,12 +26,23 @@ export interface RatedOffer extends OfferRecord {
   completedDeals: number;
 }
 
+export interface LockedOffer {
+  offer: RatedOffer;
+  request: RequestRecord;
+}
+
+type Sender = Pick<OfferRecord, 'offererId' | 'offererRole' | 'alias' | 'status'>;
+
 /** Offers change only while their request is locked. */
 export interface OffersRepository {
   add(offer: OfferRecord): Promise<void>;
   find(id: string): Promise<RatedOffer | undefined>;
-  /** Oldest first. */
-  listOn(requestId: string): Promise<RatedOffer[]>;
+  /** A request with all its offers, oldest first. */
+  findRequestWithAll(
+    requestId: string,
+  ): Promise<(RequestRecord & { offers: RatedOffer[] }) | undefined>;
+  /** One for each offer, withdrawn ones too. */
+  listSendersOn(requestId: string): Promise<Sender[]>;
   /** This and `countSentBy` go by each offer's status at `now`, as `offerStatusAt` gives it. */
   listSentBy(
     filter: { offererId: string; status?: OfferStatus; now: Instant },
@@ -39,20 +51,29 @@ export interface OffersRepository {
   /** In the order in which their requests are to be locked. */
   listLiveBy(offererId: string): Promise<RatedOffer[]>;
   countSentBy(offererId: string, now: Instant): Promise<Record<OfferStatus, number>>;
-  setStatus(id: string, status: OfferStatus): Promise<void>;
-  declineLive(requestId: string): Promise<Pick<OfferRecord, 'id' | 'offererId'>[]>;
+  /** Locks the offer's request. */
+  lock(id: string): Promise<LockedOffer | undefined>;
+  withdraw(id: string): Promise<void>;
 }
 
+// The time is spelt out here, so that it is an Instant inside JSON too.
 const OFFERS = sql`
   SELECT offers.id, request_id AS "requestId", offerer_id AS "offererId",
-    offerer_role AS "offererRole", alias, status, terms, offers.created_at AS "createdAt",
+    offerer_role AS "offererRole", alias, status, terms,
+    to_char(offers.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
     users.verification = 'approved' AS "isVerified", users.completed_deals AS "completedDeals"
   FROM offers JOIN users ON users.id = offers.offerer_id`;
 
-function statusAt(now: Instant): Sql {
-  return sql`CASE
-    WHEN status = 'sent' AND (SELECT expires_at FROM requests WHERE id = request_id) <= ${now}
-    THEN 'declined' ELSE status END`;
+/** Still stored as sent, on one of the few overdue requests that the expiry job has yet to reach. */
+function hasLapsed(now: Instant): Sql {
+  const overdueIds = sql`ARRAY(SELECT id FROM listings WHERE expires_at <= ${now})`;
+  return sql`(status = 'sent' AND request_id = ANY(${overdueIds}))`;
+}
+
+function hasStatusAt(now: Instant, status?: OfferStatus): Sql {
+  return status === 'declined'
+    ? sql`(status = 'declined' OR ${hasLapsed(now)})`
+    : sql`status = ${status} AND NOT ${hasLapsed(now)}`;
 }
 
 export function offersRepository(db: Connection): OffersRepository {
@@ -66,34 +87,58 @@ export function offersRepository(db: Connection): OffersRepository {
 
     find: (id) => db.first(sql`${OFFERS} WHERE offers.id = ${id}`),
 
-    listOn: (requestId) =>
-      db.all(sql`${OFFERS} WHERE request_id = ${requestId} ORDER BY offers.created_at, offers.id`),
+    findRequestWithAll: (requestId) =>
+      db.first(sql`
+        SELECT ${REQUEST_COLUMNS}, (
+          SELECT coalesce(json_agg(offer), '[]')
+          FROM (${OFFERS} WHERE request_id = requests.id ORDER BY offers.created_at, offers.id) offer
+        ) AS offers
+        FROM requests WHERE id = ${requestId}`),
+
+    listSendersOn: (requestId) =>
+      db.all(sql`
+        SELECT offerer_id AS "offererId", offerer_role AS "offererRole", alias, status
+        FROM offers WHERE request_id = ${requestId}`),
 
     listSentBy: ({ offererId, status, now }, slice) =>
       db.all(sql`
         ${OFFERS} WHERE offerer_id = ${offererId}
-        ${andIf(status, sql`${statusAt(now)} = ${status}`)} ${newestFirst('offers', slice)}`),
+        ${andIf(status, hasStatusAt(now, status))} ${newestFirst('offers', slice)}`),
 
     listLiveBy: (offererId) =>
       db.all(
         sql`${OFFERS} WHERE offerer_id = ${offererId} AND status = 'sent' ORDER BY request_id`,
       ),
 
-    countSentBy: (offererId, now) =>
-      db.one(sql`
+    async countSentBy(offererId, now) {
+      const { lapsed, ...stored } = await db.one<Record<OfferStatus | 'lapsed', number>>(sql`
         SELECT count(*) FILTER (WHERE status = 'sent') AS sent,
           count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
           count(*) FILTER (WHERE status = 'selected') AS selected,
-          count(*) FILTER (WHERE status = 'declined') AS declined
-        FROM (SELECT ${statusAt(now)} AS status FROM offers WHERE offerer_id = ${offererId}) AS mine`),
-
-    async setStatus(id, status) {
-      await db.run(sql`UPDATE offers SET status = ${status} WHERE id = ${id}`);
+          count(*) FILTER (WHERE status = 'declined') AS declined,
+          count(*) FILTER (WHERE ${hasLapsed(now)}) AS lapsed
+        FROM offers WHERE offerer_id = ${offererId}`);
+      return { ...stored, sent: stored.sent - lapsed, declined: stored.declined + lapsed };
     },
 
-    declineLive: (requestId) =>
-      db.all(sql`
-        UPDATE offers SET status = 'declined' WHERE request_id = ${requestId} AND status = 'sent'
-        RETURNING id, offerer_id AS "offererId"`),
+    // A statement that waited for a lock sees the latest version only of the rows that it locks,
+    // so the offer is locked too, after its request.
+    async lock(id) {
+      const row = await db.first<RequestRecord & { offer: RatedOffer }>(sql`
+        WITH request AS (
+          ${REQUESTS} WHERE id = (SELECT request_id FROM offers WHERE id = ${id}) FOR NO KEY UPDATE
+        )
+        SELECT request.*, to_json(offer) AS offer FROM request, LATERAL (
+          ${OFFERS} WHERE offers.id = ${id} AND request_id = request.id FOR NO KEY UPDATE OF offers
+        ) offer`);
+      if (!row) return undefined;
+
+      const { offer, ...request } = row;
+      return { offer, request };
+    },
+
+    async withdraw(id) {
+      await db.run(sql`UPDATE offers SET status = 'withdrawn' WHERE id = ${id}`);
+    },
   };
 }

@@ -30,10 +30,12 @@ export async function listReceivedOffers(
   owner: User,
   requestId: string,
 ): Promise<Page<ReceivedOffer>> {
-  const request = ownedBy(owner, await database.requests.find(requestId));
-  const offers = await database.offers.listOn(requestId);
+  const request = ownedBy(owner, await database.offers.findRequestWithAll(requestId));
   const now = clock.now();
-  return { items: offers.map((offer) => receivedView(offer, request, now)), nextCursor: null };
+  return {
+    items: request.offers.map((offer) => receivedView(offer, request, now)),
+    nextCursor: null,
+  };
 }
 
 export async function listMyOffers(

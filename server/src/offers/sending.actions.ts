@@ -41,7 +41,7 @@ async function placeOffer(
   const { role } = sender;
   if (!isMarketRole(role)) throw new Refusal('wrong_role');
 
-  const earlier = await work.offers.listOn(request.id);
+  const earlier = await work.offers.listSendersOn(request.id);
   const ownEarlier = earlier.filter((offer) => offer.offererId === sender.id);
   const myOffer = ownEarlier.find((offer) => offer.status !== 'withdrawn');
   const isMine = request.ownerId === sender.id;

@@ -5,25 +5,13 @@ import type { OfferDetail } from '@naranhi/domain/offers/offer';
 
 import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
-import type { RequestRecord } from '../requests/requests.repository';
 import { transact, type Work } from '../work';
-import type { RatedOffer } from './offers.repository';
+import type { LockedOffer } from './offers.repository';
 import { readOffer } from './reading.actions';
-
-export interface LockedOffer {
-  offer: RatedOffer;
-  request: RequestRecord;
-}
-
-/** An offer is locked through its request, and so is read only once that lock is held. */
-export async function lockOffer({ offers, requests }: Work, id: string): Promise<LockedOffer> {
-  const request = found(await requests.lockByOffer(id));
-  return { offer: found(await offers.find(id)), request };
-}
 
 export async function withdrawOffer(core: Core, sender: User, id: string): Promise<OfferDetail> {
   await transact(core, async (work) => {
-    const { offer, request } = await lockOffer(work, id);
+    const { offer, request } = found(await work.offers.lock(id));
     if (offer.offererId !== sender.id) throw new Refusal('not_offer_sender');
     // Withdrawing again is a retry after a lost reply.
     if (offer.status !== 'withdrawn') enforce(refusalUnlessLive(offer, request, work.now));
@@ -35,13 +23,13 @@ export async function withdrawOffer(core: Core, sender: User, id: string): Promi
 /** The sender must be locked, so that no new offer slips in behind. */
 export async function withdrawOffersOf(work: Work, senderId: string): Promise<void> {
   for (const { id } of await work.offers.listLiveBy(senderId)) {
-    await withdrawIfLive(work, await lockOffer(work, id));
+    await withdrawIfLive(work, found(await work.offers.lock(id)));
   }
 }
 
 export async function withdrawIfLive(work: Work, { offer, request }: LockedOffer): Promise<void> {
   if (offer.status !== 'sent') return;
-  await work.offers.setStatus(offer.id, 'withdrawn');
+  await work.offers.withdraw(offer.id);
   await work.requests.save({ ...request, offerCount: request.offerCount - 1 });
   work.notify(request.ownerId, {
     kind: 'offer_withdrawn',

@@ -7,18 +7,17 @@ import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import { ownedBy, readOwnRequest } from './reading.actions';
-import type { RequestRecord } from './requests.repository';
+import type { Ending, RequestRecord } from './requests.repository';
 
-/** Ends a locked, open request. Its live offers are declined, and their senders told. */
+/** Ends a locked, open request. Live offers that were not selected are declined, and their senders told. */
 export async function endRequest(
   work: Work,
   request: RequestRecord,
-  status: 'selected' | 'closed' | 'expired',
+  ending: Ending,
 ): Promise<void> {
-  await work.requests.save({ ...request, status });
-  for (const offer of await work.offers.declineLive(request.id)) {
+  for (const offer of await work.requests.end(request.id, ending)) {
     work.notify(offer.offererId, {
-      kind: status === 'selected' ? 'offer_declined' : 'offer_lapsed',
+      kind: ending.status === 'selected' ? 'offer_declined' : 'offer_lapsed',
       link: { to: 'offer', id: offer.id },
       subject: subjectOf(request.terms),
     });
@@ -31,7 +30,7 @@ export function closeRequest(core: Core, owner: User, id: string): Promise<OwnRe
     // Closing again is a retry after a lost reply.
     if (request.status !== 'closed') {
       enforce(refusalUnlessOpen(request, work.now));
-      await endRequest(work, request, 'closed');
+      await endRequest(work, request, { status: 'closed' });
     }
     return readOwnRequest(work, id);
   });
@@ -39,6 +38,6 @@ export function closeRequest(core: Core, owner: User, id: string): Promise<OwnRe
 
 export async function closeRequestsOf(work: Work, ownerId: string): Promise<void> {
   for (const request of await work.requests.lockOpenOf(ownerId)) {
-    await endRequest(work, request, 'closed');
+    await endRequest(work, request, { status: 'closed' });
   }
 }

@@ -19,7 +19,7 @@ export async function expireRequests(deps: Dependencies): Promise<void> {
 async function expireBatch(work: Work): Promise<number> {
   const overdue = await work.requests.lockOverdue(work.now, EXPIRY_BATCH);
   for (const request of overdue) {
-    await endRequest(work, request, 'expired');
+    await endRequest(work, request, { status: 'expired' });
     // Its owner is told how the repost went instead.
     if (request.autoRepost) continue;
     work.notify(request.ownerId, {

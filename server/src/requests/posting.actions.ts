@@ -80,7 +80,7 @@ async function followOn(work: Work, original: RequestRecord, copy: RequestRecord
   enforce(refusalOfNewCategory(original.terms, copy.terms));
 
   const takesDirectOffers = isApartment(copy.terms) && copy.terms.directVisible;
-  for (const { offererId, offererRole, status } of await work.offers.listOn(original.id)) {
+  for (const { offererId, offererRole, status } of await work.offers.listSendersOn(original.id)) {
     const wasPassedOver = status === 'declined' || status === 'sent';
     if (!wasPassedOver || (offererRole === 'consumer' && !takesDirectOffers)) continue;
     work.notify(offererId, {

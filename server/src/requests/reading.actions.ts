@@ -14,7 +14,10 @@ import type { ListingSearch } from './listings.repository';
 import type { RequestRecord } from './requests.repository';
 import { listedView, ownView } from './requests.views';
 
-export function ownedBy(user: User, request: RequestRecord | undefined): RequestRecord {
+export function ownedBy<Request extends RequestRecord>(
+  user: User,
+  request: Request | undefined,
+): Request {
   if (request && request.ownerId !== user.id) throw new Refusal('not_request_owner');
   return found(request);
 }

@@ -3,7 +3,7 @@ import type { RequestStatus, RequestTerms } from '@naranhi/domain/requests/reque
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
-import { andIf } from '../database/filters';
+import { andIf, anyId } from '../database/filters';
 import { newestFirst, type Slice } from '../database/paging';
 
 export interface RequestRecord {
@@ -29,6 +29,8 @@ export interface OwnRequestRecord extends RequestRecord {
   dealId: string | null;
 }
 
+export type Ending = { status: 'closed' | 'expired' } | { status: 'selected'; offerId: string };
+
 export interface RequestsRepository {
   add(request: RequestRecord): Promise<void>;
   find(id: string): Promise<RequestRecord | undefined>;
@@ -40,13 +42,14 @@ export interface RequestsRepository {
   ): Promise<OwnRequestRecord[]>;
   countOpen(ownerId: string, now: Instant): Promise<number>;
   lock(id: string): Promise<RequestRecord | undefined>;
-  lockByOffer(offerId: string): Promise<RequestRecord | undefined>;
   /** Includes those that are past their time and await the expiry job. */
   lockOpenOf(ownerId: string): Promise<RequestRecord[]>;
   /** Passes over requests that another transaction holds. */
   lockOverdue(now: Instant, limit: number): Promise<RequestRecord[]>;
   /** Writes back a request that this transaction has locked. */
   save(request: RequestRecord): Promise<void>;
+  /** Ends a locked request and settles its live offers. Gives those that it declined. */
+  end(id: string, ending: Ending): Promise<{ id: string; offererId: string }[]>;
 }
 
 export const REQUEST_COLUMNS = sql`
@@ -56,7 +59,7 @@ export const REQUEST_COLUMNS = sql`
   requests.offers_seen_at AS "offersSeenAt", requests.created_at AS "createdAt",
   requests.expires_at AS "expiresAt"`;
 
-const REQUESTS = sql`SELECT ${REQUEST_COLUMNS} FROM requests`;
+export const REQUESTS = sql`SELECT ${REQUEST_COLUMNS} FROM requests`;
 
 const OWN_REQUESTS = sql`
   SELECT ${REQUEST_COLUMNS}, live.*,
@@ -84,7 +87,7 @@ export function requestsRepository(db: Connection): RequestsRepository {
 
     find: (id) => db.first(sql`${REQUESTS} WHERE id = ${id}`),
 
-    findAll: (ids) => db.all(sql`${REQUESTS} WHERE id = ANY(${ids})`),
+    findAll: (ids) => db.all(sql`${REQUESTS} WHERE id = ${anyId(ids)}`),
 
     findOwn: (id) => db.first(sql`${OWN_REQUESTS} WHERE requests.id = ${id}`),
 
@@ -103,11 +106,6 @@ export function requestsRepository(db: Connection): RequestsRepository {
 
     lock: (id) => db.first(sql`${REQUESTS} WHERE id = ${id} FOR NO KEY UPDATE`),
 
-    lockByOffer: (offerId) =>
-      db.first(sql`
-        ${REQUESTS} WHERE id = (SELECT request_id FROM offers WHERE id = ${offerId})
-        FOR NO KEY UPDATE`),
-
     lockOpenOf: (ownerId) =>
       db.all(sql`
         ${REQUESTS} WHERE owner_id = ${ownerId} AND status = 'open' ORDER BY id FOR NO KEY UPDATE`),
@@ -124,6 +122,18 @@ export function requestsRepository(db: Connection): RequestsRepository {
           auto_repost = ${request.autoRepost}, offer_count = ${request.offerCount},
           offers_seen_at = ${request.offersSeenAt}
         WHERE id = ${request.id}`);
+    },
+
+    end(id, ending) {
+      const selectedId = ending.status === 'selected' ? ending.offerId : null;
+      return db.all(sql`
+        WITH ended AS (
+          UPDATE requests SET status = ${ending.status} WHERE id = ${id}
+        ), settled AS (
+          UPDATE offers SET status = CASE WHEN id = ${selectedId} THEN 'selected' ELSE 'declined' END
+          WHERE request_id = ${id} AND status = 'sent' RETURNING id, offerer_id, status
+        )
+        SELECT id, offerer_id AS "offererId" FROM settled WHERE status = 'declined'`);
     },
   };
 }

@@ -36,7 +36,12 @@ export function offersRepository(tables: Tables): OffersRepository {
       return offer && rated(offer);
     },
 
-    listOn: async (requestId) => byAge(offers.all({ requestId })).map(rated),
+    async findRequestWithAll(requestId) {
+      const request = requests.first({ id: requestId });
+      return request && { ...request, offers: byAge(offers.all({ requestId })).map(rated) };
+    },
+
+    listSendersOn: async (requestId) => offers.all({ requestId }),
 
     listSentBy: async ({ offererId, status, now }, slice) =>
       newestFirst(sentBy(offererId, now, status), slice).map(rated),
@@ -50,11 +55,13 @@ export function offersRepository(tables: Tables): OffersRepository {
       declined: sentBy(offererId, now, 'declined').length,
     }),
 
-    async setStatus(id, status) {
-      offers.update({ id }, { status });
+    async lock(id) {
+      const offer = offers.first({ id });
+      return offer && { offer: rated(offer), request: requests.one({ id: offer.requestId }) };
     },
 
-    declineLive: async (requestId) =>
-      offers.update({ requestId, status: 'sent' }, { status: 'declined' }),
+    async withdraw(id) {
+      offers.update({ id }, { status: 'withdrawn' });
+    },
   };
 }

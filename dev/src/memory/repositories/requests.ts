@@ -55,11 +55,6 @@ export function requestsRepository(tables: Tables): RequestsRepository {
 
     lock: async (id) => requests.first({ id }),
 
-    async lockByOffer(offerId) {
-      const offer = offers.first({ id: offerId });
-      return offer && requests.one({ id: offer.requestId });
-    },
-
     lockOpenOf: async (ownerId) => requests.all({ ownerId, status: 'open' }),
 
     async lockOverdue(now, limit) {
@@ -69,6 +64,13 @@ export function requestsRepository(tables: Tables): RequestsRepository {
 
     async save(request) {
       requests.update({ id: request.id }, request);
+    },
+
+    async end(id, ending) {
+      requests.update({ id }, { status: ending.status });
+      if (ending.status === 'selected')
+        offers.update({ id: ending.offerId }, { status: 'selected' });
+      return offers.update({ requestId: id, status: 'sent' }, { status: 'declined' });
     },
   };
 }
