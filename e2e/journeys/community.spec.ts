@@ -18,7 +18,7 @@ async function startPost(phone) {
   await phone.type('Body', '전입신고와 같은 날 받으세요.');
 }
 
-test('check 12: five reports take a post out of the feed, and its author sees it labelled hidden', async ({
+test('five reports take a post out of the feed, and its author sees it labelled hidden', async ({
   market,
   openPhone,
 }) => {
