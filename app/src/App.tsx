@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/cache';
 import { Toasts } from './components/ui/Toasts';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashBoundary } from './screens/crash/CrashBoundary';
 
 export function App(): ReactElement {
   return (
@@ -14,7 +15,9 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <RootNavigator />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
             <Toasts />
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,2 +1,5 @@
-// SEAM
-export const fakeCrashReports = () => ({});
+export const fakeCrashReports = () => ({
+  start: jest.fn(),
+  setUserId: jest.fn(),
+  report: jest.fn(),
+});

@@ -1,2 +1,7 @@
-// SEAM
-export const crashReports = {};
+import type { CrashReports } from '../../../app/src/device/crashReports';
+
+export const crashReports: CrashReports = {
+  start() {},
+  setUserId() {},
+  report: (error) => console.error('A phone would send this to Bugsnag:', error),
+};
