@@ -32,9 +32,13 @@ export interface Notifications {
 let openLink: ((link: Link) => void) | undefined;
 /** A tap that came before anyone was listening. */
 let earlyTap: Link | undefined;
+/** Android can report the tap that started the app twice: when asked, and as an event. */
+let lastTappedId: string | undefined;
 
 function handleTap(notification: Notification | undefined): void {
-  const link = notification?.data as Link | undefined;
+  if (!notification || notification.id === lastTappedId) return;
+  lastTappedId = notification.id;
+  const link = notification.data as Link | undefined;
   if (link && openLink) openLink(link);
   else earlyTap = link;
 }
@@ -46,11 +50,9 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
 // notifee wants these registered as the bundle loads.
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(handleEvent);
-// iOS reports the tap that started the app as an event, and Android only when asked.
+// iOS reports the tap that started the app as an event, and Android must be asked.
 if (Platform.OS === 'android') {
-  void notifee
-    .getInitialNotification()
-    .then((initial) => initial && handleTap(initial.notification));
+  void notifee.getInitialNotification().then((initial) => handleTap(initial?.notification));
 }
 
 async function isAllowed(): Promise<boolean> {
@@ -67,12 +69,16 @@ export const notifications: Notifications = {
 
   async show({ id, title, body, link, channelName }) {
     if (!(await isAllowed())) return;
-    const channel = { id: 'news', name: channelName, importance: AndroidImportance.HIGH };
+    if (id === lastTappedId) lastTappedId = undefined;
+    // notifee is silent on both platforms unless a sound is named.
+    const sound = 'default';
+    const channel = { id: 'news', name: channelName, importance: AndroidImportance.HIGH, sound };
     await notifee.displayNotification({
       id,
       title: asPlainText(title),
       body: asPlainText(body),
       data: link,
+      ios: { sound },
       android: {
         channelId: await notifee.createChannel(channel),
         smallIcon: 'ic_notification',

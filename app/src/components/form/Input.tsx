@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, use, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/shape';
 import { typeSteps } from '../../theme/type';
@@ -22,6 +23,7 @@ export interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 /** A text box alone, as for a search. In a form, use `TextField`. */
 export function Input({ label, icon, unit, isInvalid, style, ...props }: InputProps): ReactElement {
+  const { t } = useWords();
   const [isFocused, setIsFocused] = useState(false);
   const NativeInput = use(IsInSheet) ? BottomSheetTextInput : TextInput;
   const movesOn = !props.multiline && !props.onSubmitEditing && !props.returnKeyType;
@@ -39,6 +41,8 @@ export function Input({ label, icon, unit, isInvalid, style, ...props }: InputPr
       <NativeInput
         aria-label={label}
         placeholderTextColor={colors.quiet}
+        // An iPhone's number pad has no return key, and the one put above it would be in English.
+        inputAccessoryViewButtonLabel={t(movesOn ? 'common.next' : 'common.done')}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, props.multiline && styles.tallInput, style]}
@@ -53,8 +57,19 @@ export function Input({ label, icon, unit, isInvalid, style, ...props }: InputPr
 const TO_NEXT_FIELD: TextInputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  onSubmitEditing: focusNextField,
 };
+
+const FOCUS_MOVES_WITHIN_MS = 250;
+
+function focusNextField(): void {
+  const field = TextInput.State.currentlyFocusedInput();
+  KeyboardController.setFocusTo('next');
+  // The library does not say whether there was a next field. After the last, the keyboard closes.
+  setTimeout(() => {
+    if (TextInput.State.currentlyFocusedInput() === field) Keyboard.dismiss();
+  }, FOCUS_MOVES_WITHIN_MS);
+}
 
 const styles = StyleSheet.create({
   // A line height would push a single line off centre on iOS.

@@ -44,6 +44,7 @@ export function PickerField<Values extends FieldValues>(props: Props<Values>): R
             fixAndroidTouchableBug
             pickerProps={{ accessibilityLabel: label }}
             touchableWrapperProps={{ accessibilityLabel: `${label}: ${chosen.label}` }}
+            touchableDoneProps={{ accessibilityRole: 'button', hitSlop: 12 }}
             Icon={Chevron}
             style={PICKER_STYLE}
           />
@@ -59,10 +60,15 @@ function Chevron(): ReactElement {
 
 const value = { ...typeSteps.input, minHeight: 48, padding: 0, paddingRight: 28 };
 const PICKER_STYLE: PickerStyle = {
-  inputIOS: value,
+  // A line height would push the text off centre.
+  inputIOS: { ...value, lineHeight: undefined },
   inputAndroid: value,
   // Otherwise the text box takes the tap that should open the picker.
   inputIOSContainer: { pointerEvents: 'none' },
+  // Above its wheel, iOS would show arrows to the next and previous field that do nothing.
+  chevronContainer: { display: 'none' },
+  modalViewMiddle: { justifyContent: 'flex-end' },
+  done: { color: colors.control },
   placeholder: { color: colors.quiet },
   iconContainer: { top: 13, pointerEvents: 'none' },
 };
