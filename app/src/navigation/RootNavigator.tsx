@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SheetHost } from '../components/ui/SheetHost';
 import { useRole } from '../hooks/useSession';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
@@ -90,14 +90,14 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer key={role} theme={THEME}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
           {!hasSession && SIGN_IN_SCREENS}
           {hasSession && !role && <Stack.Screen name="SignUp" component={SignUpScreen} />}
           {role && MAIN_SCREENS}
           <Stack.Screen name="Legal" component={LegalScreen} />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

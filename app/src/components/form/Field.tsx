@@ -3,6 +3,7 @@ import { type FieldPath, type FieldValues, useFormState } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native';
 
 import type { EntryForm } from '../../hooks/useEntryForm';
+import { useVoiceOver } from '../../hooks/useVoiceOver';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { Text } from '../ui/Text';
@@ -31,6 +32,7 @@ export function Field<Values extends FieldValues>(props: Props<Values>): ReactEl
   const { t } = useWords();
   const error = form.getFieldState(name, useFormState({ control: form.control, name })).error;
   const note = error ? (props.errorWording ?? error.message) : props.help;
+  useVoiceOver(error && note);
 
   function anchor(view: View | null): void {
     if (view) form.anchors.set(name, view);

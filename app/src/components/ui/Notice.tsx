@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useVoiceOver } from '../../hooks/useVoiceOver';
 import { colors } from '../../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -16,6 +17,7 @@ interface Props {
 
 /** Says why something cannot be done, or what is about to happen. */
 export function Notice({ children, icon, isFailure }: Props): ReactElement {
+  useVoiceOver(isFailure && typeof children === 'string' ? children : undefined);
   return (
     <Row
       role={isFailure ? 'alert' : undefined}

@@ -13,6 +13,7 @@ import { colors } from '../../theme/colors';
 import { GUTTER, radius } from '../../theme/shape';
 import { IconDisc, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useCoverScreen } from './SheetHost';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -36,6 +37,7 @@ export function Sheet({ title, detail, icon, isTall, onClose, children }: Props)
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const align = icon ? 'center' : undefined;
+  useCoverScreen();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -58,6 +60,8 @@ export function Sheet({ title, detail, icon, isTall, onClose, children }: Props)
       topInset={insets.top + 24}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? FULL_HEIGHT : undefined}
+      // Edge to edge, Android resizes nothing for the keyboard, so the sheet has to lift itself.
+      android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       backdropComponent={Backdrop}

@@ -46,40 +46,38 @@ export function LimitSheet({ onSlotFreed, onClose }: Props): ReactElement {
   }
 
   return (
-    <>
-      <Sheet
-        icon="crown-outline"
-        title={titleFor(membership.data?.slots, words)}
-        detail={`${t('refusals.request_limit')}\n${t('membership.limit.draftSaved')}`}
-        onClose={onClose}
-      >
-        {!isOnline && <Notice icon="cloud-off-outline">{t('common.offlineAction')}</Notice>}
-        <Loaded query={both(membership, requests)}>
-          {([{ slots }, open]) =>
-            slots.limit === 0 ? (
-              <Notice>{t('membership.slots.none')}</Notice>
-            ) : (
-              <Stack>
-                {isOverLimit(slots) && (
-                  <Notice>
-                    {t('membership.limit.closeSeveral', { count: requestsToEnd(slots) })}
-                  </Notice>
-                )}
-                {soonestToExpireFirst(open).map((request) => (
-                  <OpenRequestRow
-                    key={request.id}
-                    request={request}
-                    now={now}
-                    onClose={() => closeOrConfirm(request)}
-                  />
-                ))}
-                <NextPage pages={requests} />
-              </Stack>
-            )
-          }
-        </Loaded>
-        <Button icon="crown" label={t('membership.seePlus')} onPress={seePlus} />
-      </Sheet>
+    <Sheet
+      icon="crown-outline"
+      title={titleFor(membership.data?.slots, words)}
+      detail={`${t('refusals.request_limit')}\n${t('membership.limit.draftSaved')}`}
+      onClose={onClose}
+    >
+      {!isOnline && <Notice icon="cloud-off-outline">{t('common.offlineAction')}</Notice>}
+      <Loaded query={both(membership, requests)}>
+        {([{ slots }, open]) =>
+          slots.limit === 0 ? (
+            <Notice>{t('membership.slots.none')}</Notice>
+          ) : (
+            <Stack>
+              {isOverLimit(slots) && (
+                <Notice>
+                  {t('membership.limit.closeSeveral', { count: requestsToEnd(slots) })}
+                </Notice>
+              )}
+              {soonestToExpireFirst(open).map((request) => (
+                <OpenRequestRow
+                  key={request.id}
+                  request={request}
+                  now={now}
+                  onClose={() => closeOrConfirm(request)}
+                />
+              ))}
+              <NextPage pages={requests} />
+            </Stack>
+          )
+        }
+      </Loaded>
+      <Button icon="crown" label={t('membership.seePlus')} onPress={seePlus} />
       {confirming && (
         <CloseRequestDialog
           offerCount={confirming.offerCount}
@@ -87,7 +85,7 @@ export function LimitSheet({ onSlotFreed, onClose }: Props): ReactElement {
           onClose={() => setConfirming(undefined)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 
