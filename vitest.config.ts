@@ -16,7 +16,17 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/test/**/*.test.ts'],
+          exclude: ['server/test/production/**'],
           provide: { store: 'postgres' },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'production',
+          include: ['server/test/production/**/*.test.ts'],
+          globalSetup: './server/test/production/support/build.ts',
+          testTimeout: 60_000,
         },
       },
       {

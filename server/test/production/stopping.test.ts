@@ -1,7 +1,9 @@
+import { once } from 'node:events';
+
 import { offerOn, post } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
-import { holdTable, next, startServer } from './support/production';
+import { holdTable, startServer } from './support/production';
 
 /** Tells the server to stop while an offer to this owner is waiting to be written. */
 async function stopDuringOfferTo(owner, server) {
@@ -45,7 +47,7 @@ test('an app whose server stops keeps trying to reconnect', async () => {
   const server = await startServer();
   const socket = await server.connect(await server.person('consumer'));
 
-  await Promise.all([next(socket, 'disconnect'), server.stop()]);
+  await Promise.all([once(socket, 'disconnect'), server.stop()]);
 
   expect(socket.active).toBe(true);
 });

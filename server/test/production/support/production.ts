@@ -1,4 +1,6 @@
 // Importing this gives each test the built server's programs, on a database of the file's own.
+import { once } from 'node:events';
+
 import { clientOf } from '@naranhi/dev/client';
 import { createThrowawayDatabase } from '@naranhi/dev/localDatabase';
 import { addPerson } from '@naranhi/dev/people';
@@ -37,14 +39,12 @@ async function connect(url, person) {
   onTestFinished(() => void socket.close());
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
-  await next(socket, 'connect');
+  await once(socket, 'connect');
 
   return Object.assign(socket, {
     received: (name) => events.filter((it) => it.name === name).map(({ payload }) => payload),
   });
 }
-
-export const next = (socket, name) => new Promise((resolve) => socket.once(name, resolve));
 
 /** Makes every write to the table wait, until `release` is called. */
 export async function holdTable(table) {
