@@ -1,5 +1,6 @@
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
 import { seoulMoment } from '@naranhi/domain/brokerage/visits';
+import { chatApi } from '@naranhi/domain/chat/api';
 import { MAN } from '@naranhi/domain/common/money';
 import { dealsApi } from '@naranhi/domain/deals/api';
 import type { Deal } from '@naranhi/domain/deals/deal';
@@ -37,7 +38,7 @@ async function completedInternet(town: Town): Promise<void> {
     '선택해 주셔서 고맙습니다. 설치는 오전으로 잡아 드릴까요?',
   );
   await town.say(consumer, deal, '네, 오전이 좋아요.');
-  await town.say(internetProvider, deal, '오전 10시로 예약했어요.');
+  await internetProvider.call(chatApi.markRead, { id: deal.chatId, body: { seq: 2 } });
   daysAgo(114, '13:00');
   await complete(consumer, deal);
 }
