@@ -3,6 +3,7 @@ import { namesInput } from '@naranhi/domain/profile/profile';
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DraftBar } from '../../components/form/DraftBar';
 import { Form, FormSection } from '../../components/form/Form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -31,8 +32,8 @@ function NamesForm({ account }: { account: Account }): ReactElement {
   const leave = useLeaveScreen();
   const rename = useRename();
   const form = useEntryForm({
-    // No draft: an abandoned edit that came back would pass for the saved name.
     initial: { displayName: account.displayName, nickname: account.nickname },
+    draftKey: 'names',
     schema: namesInput,
     async send(names) {
       await rename(names);
@@ -43,6 +44,7 @@ function NamesForm({ account }: { account: Account }): ReactElement {
 
   return (
     <Form form={form} footer={<SubmitButton form={form} label={t('profile.save')} />}>
+      {form.isRestored && <DraftBar onDiscard={form.discardDraft} />}
       <FormSection title={t('profile.inDeals')}>
         <TextField
           form={form}
