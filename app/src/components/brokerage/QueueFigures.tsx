@@ -1,5 +1,6 @@
 import type { QueueChoice, QueueCounts } from '@naranhi/domain/brokerage/queue';
 import { type Step, STEPS } from '@naranhi/domain/brokerage/stages';
+import { shownCount } from '@naranhi/domain/common/counting';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +19,6 @@ const TONES: Record<Step, Tone> = {
   registration: 'waiting',
   done: 'success',
 };
-const UNKNOWN = '–';
-
 interface Props {
   /** Until they have loaded the figures are dashes, so that the list below does not jump. */
   counts: QueueCounts | undefined;
@@ -35,12 +34,12 @@ export function QueueFigures({ counts, choice, onChoose }: Props): ReactElement 
       <Row gap={12}>
         <FigureTile
           label={t('brokerage.queue.filters.unclaimed')}
-          figure={counts?.unclaimed ?? UNKNOWN}
+          figure={figureOf(counts?.unclaimed)}
           needsAttention={Boolean(counts?.unclaimed)}
         />
         <FigureTile
           label={t('brokerage.queue.dueThisWeek')}
-          figure={counts?.dueThisWeek ?? UNKNOWN}
+          figure={figureOf(counts?.dueThisWeek)}
         />
       </Row>
       <Card style={styles.pipeline}>
@@ -48,7 +47,7 @@ export function QueueFigures({ counts, choice, onChoose }: Props): ReactElement 
           const isChosen = stage === choice.stage;
           const { fill, ink } = tones[isChosen ? 'primary' : TONES[stage]];
           const name = t(`brokerage.stages.${stage}`);
-          const count = counts?.stages[stage] ?? UNKNOWN;
+          const count = figureOf(counts?.stages[stage]);
           return (
             <Touchable
               key={stage}
@@ -72,6 +71,10 @@ export function QueueFigures({ counts, choice, onChoose }: Props): ReactElement 
       </Card>
     </>
   );
+}
+
+function figureOf(count: number | undefined): string {
+  return count === undefined ? '–' : shownCount(count);
 }
 
 const styles = StyleSheet.create({

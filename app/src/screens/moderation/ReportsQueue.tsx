@@ -1,3 +1,4 @@
+import { shownCount } from '@naranhi/domain/common/counting';
 import { type ReactElement, useState } from 'react';
 
 import { Chips } from '../../components/ui/Chips';
@@ -18,7 +19,7 @@ export function ReportsQueue(): ReactElement {
 
   const choices = LISTS.map((value) => {
     const name = t(`moderation.lists.${value}`);
-    return { value, label: counts?.[value] ? `${name} ${counts[value]}` : name };
+    return { value, label: counts?.[value] ? `${name} ${shownCount(counts[value])}` : name };
   });
   const frame = {
     header: (
