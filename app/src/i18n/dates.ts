@@ -35,7 +35,7 @@ export function dateWords(t: TFunction, language: Language): DateWords {
   const locale = LOCALES[language];
   const clock = new Intl.DateTimeFormat(locale, {
     timeZone: 'Asia/Seoul',
-    hour: 'numeric',
+    hour: language === 'en' ? '2-digit' : 'numeric',
     minute: '2-digit',
   });
   const day = dayFormat(locale, { month: 'short' });

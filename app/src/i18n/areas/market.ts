@@ -64,7 +64,7 @@ export const market = strings({
     area: '{{area}} m²',
     leastArea: '{{area}} m² or more',
     floor: 'Floor {{floor}}',
-    radius: 'within {{km}} km',
+    radius: 'within {{km}}\u00a0km',
     upTo: 'Up to {{amount}}',
     offers_zero: 'No offers',
     offers_one: '{{count}} offer',

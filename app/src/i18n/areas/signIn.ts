@@ -8,7 +8,7 @@ export const signIn = strings({
     phone: 'Mobile number',
     email: 'E-mail address',
     sendCode: 'Send code',
-    promise: 'Your name and number stay hidden',
+    promise: 'You stay anonymous',
     promiseEnd: 'until you select an offer.',
     otherLanguage: '한국어',
     codeHeadline: 'Enter your code',

@@ -120,7 +120,7 @@ export const verification = strings({
     approveDetail: '상호와 등록번호가 서류와 같은가요? 승인하면 바로 제안을 보낼 수 있어요.',
     reject: '반려',
     rejectDetail: '반려 사유를 적어 주세요. 신청자가 읽고 다시 신청할 수 있어요.',
-    queueEmpty: '기다리는 신청이 없어요',
+    queueEmpty: '대기 중인 신청이 없어요',
     queueEmptyDetail: '새 신청은 먼저 온 순서대로 보여요.',
   },
 });

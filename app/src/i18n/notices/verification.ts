@@ -7,11 +7,11 @@ export const verification: NoticeTexts<typeof VERIFICATION_NOTICES> = {
     verification_approved: { title: 'You are verified', body: 'You can send offers now.' },
     verification_rejected: {
       title: 'Your application was rejected',
-      body: 'You can apply again. The reason: {{reason}}',
+      body: 'You can apply again. Reason: {{reason}}',
     },
     verification_revoked: {
       title: 'Your verification was revoked',
-      body: 'Your live offers were withdrawn. The reason: {{reason}}',
+      body: 'Your live offers were withdrawn. Reason: {{reason}}',
     },
   },
   ko: {
@@ -22,7 +22,7 @@ export const verification: NoticeTexts<typeof VERIFICATION_NOTICES> = {
     },
     verification_revoked: {
       title: '자격 인증이 취소됐어요',
-      body: '진행 중이던 제안은 철회됐어요. 사유: {{reason}}',
+      body: '대기 중이던 제안은 철회됐어요. 사유: {{reason}}',
     },
   },
 };

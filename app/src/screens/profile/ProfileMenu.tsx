@@ -27,25 +27,25 @@ export function ProfileMenu({ account }: { account: Account }): ReactElement {
         {account.role === 'consumer' && (
           <MenuRow
             icon="clipboard-text-outline"
-            label={t('profile.myRequests')}
+            label={t('home.myRequests')}
             onPress={() => navigate('MyRequests', {})}
           />
         )}
         {isMarketRole(account.role) && (
           <MenuRow
             icon="handshake-outline"
-            label={t('profile.myDeals')}
+            label={t('deals.mine')}
             onPress={() => navigate('MyDeals')}
           />
         )}
         <MenuRow
           icon="post-outline"
-          label={t('profile.myPosts')}
+          label={t('community.myPosts')}
           onPress={() => navigate('MyPosts')}
         />
         <MenuRow
           icon="account-cancel-outline"
-          label={t('profile.blockedAuthors')}
+          label={t('community.blocks.list')}
           onPress={() => navigate('BlockedAuthors')}
         />
       </MenuGroup>
