@@ -13,7 +13,7 @@ import { describeDue } from '../../utils/describeCase';
 import { dotted } from '../../utils/describeRequest';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { LinkLabel } from '../ui/LinkLabel';
 import { Sheet } from '../ui/Sheet';
 import { Divider, Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -48,12 +48,7 @@ export function NextCard({ brokerageCase, today, onTick }: Props): ReactElement 
       <Stack gap={0}>
         {itemsInHand(brokerageCase).map(rowFor)}
         <Touchable aria-label={t('brokerage.wholeChecklist')} onPress={() => setShowsAll(true)}>
-          <Row gap={0}>
-            <Text step="small" color="accentText">
-              {t('brokerage.wholeChecklist')}
-            </Text>
-            <Icon name="chevron-right" size={16} color="accentText" />
-          </Row>
+          <LinkLabel label={t('brokerage.wholeChecklist')} />
         </Touchable>
       </Stack>
 

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/words';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/Facts';
+import { LargeAmount } from '../ui/LargeAmount';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -28,7 +29,7 @@ export function QuoteLines({ quote, method, isFixed }: Props): ReactElement {
         <Text step="capitals" color="onHighlight">
           {t('brokerage.quote.total')}
         </Text>
-        <Text step="figure">{won(quote.totalKrw)}</Text>
+        <LargeAmount amount={won(quote.totalKrw)} />
         <Text step="strong" color="onHighlight">
           {sharePct === 50 ? t('brokerage.quote.half') : t('brokerage.quote.share', { sharePct })}
         </Text>

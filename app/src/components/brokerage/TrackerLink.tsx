@@ -39,6 +39,7 @@ export function TrackerLink({ deal }: { deal: Deal }): ReactElement | null {
 const styles = StyleSheet.create({
   pill: {
     minHeight: 48,
+    paddingVertical: 6,
     paddingLeft: 16,
     paddingRight: 10,
     borderRadius: radius.pill,

@@ -35,7 +35,7 @@ export function PhotoPager({ urls }: { urls: string[] }): ReactElement {
           >
             <Photo url={url} size="full" style={[styles.photo, { width }]} />
             {urls.length > 1 && (
-              <Row style={styles.position}>
+              <Row aria-hidden style={styles.position}>
                 <Badge tone="primary" label={`${index + 1} / ${urls.length}`} />
               </Row>
             )}

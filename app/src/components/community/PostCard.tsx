@@ -56,7 +56,9 @@ export function PostCard({ post, now, likeButton, onPress }: Props): ReactElemen
               style={styles.comments}
             >
               <Icon name="comment-outline" color="secondary" />
-              <Text step="small">{post.commentCount}</Text>
+              <Text aria-hidden step="small">
+                {post.commentCount}
+              </Text>
             </Touchable>
           </Row>
         </Byline>

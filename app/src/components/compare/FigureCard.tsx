@@ -7,12 +7,10 @@ import { useWords, type Words } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/shape';
 import { FactRow } from '../ui/Facts';
+import { LargeAmount } from '../ui/LargeAmount';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { labelOf } from './wording/fact';
-
-/** A longer amount would wrap on a small phone. */
-const LONGEST_LARGE_TOTAL = 14;
 
 interface Props {
   figure: Figure;
@@ -25,15 +23,13 @@ interface Props {
 export function FigureCard({ figure, isMain, viewer, footnote }: Props): ReactElement {
   const words = useWords();
   const { t, won } = words;
-  const total = won(figure.totalKrw);
-  const isLarge = isMain && total.length <= LONGEST_LARGE_TOTAL;
   return (
     <View style={styles.card}>
       <Stack accessible gap={2} style={[styles.total, isMain && styles.mainTotal]}>
         <Text step="capitals" color={isMain ? 'onHighlight' : 'secondary'}>
           {labelOf(figure.name, words, viewer)}
         </Text>
-        <Text step={isLarge ? 'pageTitle' : 'section'}>{total}</Text>
+        <LargeAmount amount={won(figure.totalKrw)} />
       </Stack>
 
       <Stack gap={10} style={styles.parts}>

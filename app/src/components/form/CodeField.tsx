@@ -20,8 +20,7 @@ export function CodeField<Values extends FieldValues>(
       label={t('signIn.code')}
       help={t('signIn.codeLifetime', { minutes: CODE_LIFETIME / MINUTE })}
       inputMode="numeric"
-      autoComplete="sms-otp"
-      textContentType="oneTimeCode"
+      autoComplete="one-time-code"
       returnKeyType="done"
       style={styles.code}
     />

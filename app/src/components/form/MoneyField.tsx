@@ -25,8 +25,9 @@ export function MoneyField<Values extends FieldValues>(props: FieldProps<Values>
   const amount = typed.trim() === '' ? undefined : readWon(typed);
   const doubt = typeof amount === 'string' ? explain(reason(amount)) : undefined;
   // The echo is in the other notation, where a slip of a zero or a unit stands out.
-  const echo =
+  const understood =
     typeof amount === 'number' && (/[억만천]/.test(typed) ? formatWon(amount, 'en') : won(amount));
+  const echo = understood !== `₩${typed}` && understood;
 
   return (
     <Field {...props} help={doubt ?? props.help} errorWording={doubt}>

@@ -41,7 +41,7 @@ export function ApartmentTile({ category, onPress }: Props): ReactElement {
       <Text step="cardTitle" color={look.title} style={styles.title}>
         {title}
       </Text>
-      <Text step="small" color={look.line} style={styles.line}>
+      <Text aria-hidden step="small" color={look.line} style={styles.line}>
         {line}
       </Text>
     </Touchable>

@@ -55,7 +55,7 @@ export function ClusterPin({ cluster }: { cluster: Cluster }): ReactElement {
 function Balloon(props: { fill: Color; shape: ViewStyle; children: ReactNode }): ReactElement {
   const fill = { backgroundColor: colors[props.fill] };
   return (
-    <Stack gap={0} align="center">
+    <Stack aria-hidden gap={0} align="center">
       <View style={[styles.body, props.shape, fill]}>{props.children}</View>
       <View style={[styles.tip, fill]} />
     </Stack>

@@ -32,7 +32,7 @@ export function DropZone({ icon, title, hint, onPress, disabled }: Props): React
       <Text step="strong" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text step="caption" align="center">
+      <Text aria-hidden step="caption" align="center">
         {hint}
       </Text>
     </Touchable>

@@ -34,7 +34,7 @@ export function Photo(props: Props): ReactElement {
   );
 
   return (
-    <View style={[styles.frame, props.style]}>
+    <View aria-hidden={props.label === undefined} style={[styles.frame, props.style]}>
       {state !== 'shown' && (
         <Icon
           name={state === 'failed' ? 'image-off-outline' : 'image-outline'}

@@ -7,13 +7,11 @@ import { useWords } from '../../i18n/words';
 import { describeRequest, dotted } from '../../utils/describeRequest';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { LargeAmount } from '../ui/LargeAmount';
+import { LinkLabel } from '../ui/LinkLabel';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { RequestStatusBadge } from './StatusBadges';
-
-/** A longer price, such as a deposit with its rent, is set smaller. */
-const LONGEST_LARGE_PRICE = 16;
 
 interface Props {
   request: RequestSummary;
@@ -48,19 +46,8 @@ export function RequestHero({ request, now, onShowTerms }: Props): ReactElement 
           {detail}
         </Text>
       )}
-      {price !== undefined && (
-        <Text step={price.length > LONGEST_LARGE_PRICE ? 'section' : 'pageTitle'} color="highlight">
-          {price}
-        </Text>
-      )}
-      {onShowTerms && (
-        <Row gap={0}>
-          <Text step="small" color="onPrimary">
-            {t('requestDetail.allTerms')}
-          </Text>
-          <Icon name="chevron-right" size={16} color="onPrimary" />
-        </Row>
-      )}
+      {price !== undefined && <LargeAmount amount={price} color="highlight" />}
+      {onShowTerms && <LinkLabel label={t('requestDetail.allTerms')} color="onPrimary" />}
     </Card>
   );
 }

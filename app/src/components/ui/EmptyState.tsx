@@ -34,5 +34,5 @@ export function EmptyState({ icon, title, detail, action }: Props): ReactElement
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: 32 },
-  words: { maxWidth: 280 },
+  words: { maxWidth: 320 },
 });

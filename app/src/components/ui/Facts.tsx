@@ -7,11 +7,11 @@ import { Card } from './Card';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** A label on the left and its value on the right. The label wraps first, so an amount is whole. */
+/** A label on the left and its value on the right. A long value takes a line of its own. */
 export function FactRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row gap={12} align="flex-start">
-      <Text grow color="secondary">
+    <Row wrap align="flex-start" style={styles.fact}>
+      <Text color="secondary" style={styles.label}>
         {label}
       </Text>
       <Text step="strong" align="right" style={styles.value}>
@@ -55,7 +55,9 @@ export function NoteBox({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '68%' },
+  fact: { columnGap: 12, rowGap: 2 },
+  label: { flexGrow: 1, flexBasis: '30%' },
+  value: { marginLeft: 'auto' },
   tile: { flex: 1, alignSelf: 'stretch', gap: 2, padding: 16, borderRadius: radius.card },
   note: {
     padding: 12,

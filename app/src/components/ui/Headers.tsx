@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { GUTTER } from '../../theme/shape';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LinkLabel } from './LinkLabel';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,7 +36,7 @@ export function PushedHeader({ title, children }: Props): ReactElement {
   return (
     <Row style={styles.pushed}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-      <Text grow role="heading" step="section" numberOfLines={1}>
+      <Text grow role="heading" step="section" numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </Text>
       {children}
@@ -54,12 +54,7 @@ export function SectionHead(props: Props & { onSeeAll?(): void }): ReactElement 
       {props.children}
       {props.onSeeAll && (
         <Touchable aria-label={`${t('common.seeAll')}: ${props.title}`} onPress={props.onSeeAll}>
-          <Row gap={0}>
-            <Text step="small" color="accentText">
-              {t('common.seeAll')}
-            </Text>
-            <Icon name="chevron-right" size={16} color="accentText" />
-          </Row>
+          <LinkLabel label={t('common.seeAll')} />
         </Touchable>
       )}
     </Row>

@@ -14,6 +14,7 @@ interface Props {
   onPress(): unknown;
   /** Draws the icon on a disc. */
   tone?: Tone;
+  /** Drawn on its corner. The label must say it too. */
   count?: number;
   disabled?: boolean;
 }
@@ -32,7 +33,7 @@ export function IconButton({ icon, label, onPress, tone, count, disabled }: Prop
       ) : (
         <Icon name={icon} size={24} color="heading" />
       )}
-      <View style={styles.corner}>
+      <View aria-hidden style={tone ? styles.discCorner : styles.iconCorner}>
         <CountBadge count={count ?? 0} />
       </View>
     </Touchable>
@@ -41,5 +42,6 @@ export function IconButton({ icon, label, onPress, tone, count, disabled }: Prop
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },
-  corner: { position: 'absolute', top: -4, right: -4 },
+  discCorner: { position: 'absolute', top: -4, right: -4 },
+  iconCorner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { isWorthRetrying } from '../../api/failures';
+import { isWorthRetrying, Unreachable } from '../../api/failures';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWords } from '../../i18n/words';
 import { isWithheld, type Loading } from '../../utils/loading';
@@ -34,7 +34,7 @@ export function NotLoaded({ query, skeleton }: Omit<Props<unknown>, 'children'>)
   if (isWithheld(query)) return <EmptyState icon="eye-off-outline" title={explain(query.error)} />;
   return (
     <EmptyState
-      icon="cloud-off-outline"
+      icon={query.error instanceof Unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('common.loadFailed')}
       detail={explain(query.error)}
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}

@@ -22,6 +22,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ButtonAction, SheetAction } from '../../utils/describeCase';
+import { dotted } from '../../utils/describeRequest';
 import { ActionSheet } from './ActionSheet';
 import { CaseComposer } from './CaseComposer';
 import { Visits } from './Visits';
@@ -55,7 +56,11 @@ export function TrackerScreen({ navigation, route }: ScreenProps<'Tracker'>): Re
             {thread && (
               <IconButton
                 icon="message-outline"
-                label={t('brokerage.thread.open')}
+                label={dotted(
+                  t('brokerage.thread.open'),
+                  thread.unreadCount > 0 &&
+                    t('brokerage.thread.unread', { messages: thread.unreadCount }),
+                )}
                 count={thread.unreadCount}
                 onPress={openThread}
               />

@@ -71,5 +71,5 @@ export function BrowseScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  views: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

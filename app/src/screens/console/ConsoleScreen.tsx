@@ -50,5 +50,5 @@ export function ConsoleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+  segments: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

@@ -43,7 +43,14 @@ export function ProfessionalHomeScreen(): ReactElement {
         <Loaded query={home} skeleton={<SkeletonCards />}>
           {([counts, [offers, deals]]) => (
             <>
-              <OfferCounts counts={counts} onPress={(status) => navigate('MyOffers', { status })} />
+              {offers.length === 0 ? (
+                <NoOffersYet />
+              ) : (
+                <OfferCounts
+                  counts={counts}
+                  onPress={(status) => navigate('MyOffers', { status })}
+                />
+              )}
               <RecentSection
                 title={t('home.deals')}
                 items={deals}
@@ -56,7 +63,6 @@ export function ProfessionalHomeScreen(): ReactElement {
                 renderItem={(offer) => <SentOfferCard offer={offer} now={now} />}
                 onSeeAll={() => navigate('MyOffers', {})}
               />
-              {offers.length === 0 && <NoOffersYet />}
             </>
           )}
         </Loaded>

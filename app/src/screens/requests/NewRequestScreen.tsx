@@ -3,13 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CategoryPicker } from '../../components/requests/form/CategoryPicker';
 import { HowItWorks } from '../../components/requests/form/HowItWorks';
-import { PushedHeader } from '../../components/ui/Headers';
 import { Screen } from '../../components/ui/Screen';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { BLANK_REQUEST } from '../../utils/requestValues';
-import { SlotsBadge } from '../membership/SlotsBadge';
 import { PostingForm } from './PostingForm';
+import { PostingHeader } from './PostingHeader';
 
 export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>): ReactElement {
   const { t } = useWords();
@@ -20,9 +19,7 @@ export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>): ReactEle
   return (
     <Screen
       header={
-        <PushedHeader title={t(given ? `market.categories.${given}` : 'requests.titles.new')}>
-          <SlotsBadge />
-        </PushedHeader>
+        <PostingHeader title={t(given ? `market.categories.${given}` : 'requests.titles.new')} />
       }
     >
       {category ? (

@@ -1,7 +1,6 @@
 import { refusalToRepost } from '@naranhi/domain/requests/lifeCycle';
 import type { ReactElement } from 'react';
 
-import { PushedHeader } from '../../components/ui/Headers';
 import { Loaded } from '../../components/ui/Loaded';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -10,21 +9,15 @@ import { useOwnRequest } from '../../hooks/useRequests';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { valuesOf } from '../../utils/requestValues';
-import { SlotsBadge } from '../membership/SlotsBadge';
 import { PostingForm } from './PostingForm';
+import { PostingHeader } from './PostingHeader';
 
 export function RepostRequestScreen({ route }: ScreenProps<'RepostRequest'>): ReactElement {
   const { t } = useWords();
   const now = useNow();
 
   return (
-    <Screen
-      header={
-        <PushedHeader title={t('requests.titles.repost')}>
-          <SlotsBadge />
-        </PushedHeader>
-      }
-    >
+    <Screen header={<PostingHeader title={t('requests.titles.repost')} />}>
       <Loaded query={useOwnRequest(route.params.id)}>
         {(original) => (
           <PostingForm
