@@ -44,6 +44,10 @@ export async function addPlayer({ deps, nextUrl, insist }: Venue, role: Role): P
     reconnectionDelayMax: SECOND,
   });
   socket.onAny((_name, payload) => received.push(payload));
+  socket.on('connect_error', () => {
+    // Socket.IO gives up on a server that turns it away, as one with no database does. The app does not.
+    if (!socket.active) setTimeout(() => socket.connect(), SECOND).unref();
+  });
   await untilConnected(socket);
 
   function keepRefusal(error: Error & { status?: number }): undefined {

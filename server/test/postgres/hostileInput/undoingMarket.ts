@@ -15,7 +15,11 @@ export async function startUndoingMarket() {
   const { url, drop } = await createThrowawayDatabase();
   const pool = createPool(url, pino({ level: 'silent' }));
   const client = await pool.connect();
-  const repositories = repositoriesOver(connectionOver(client));
+  // Reads that the server makes side by side have to take turns on one connection.
+  let last;
+  const query = (statement) =>
+    (last = Promise.allSettled([last]).then(() => client.query(statement)));
+  const repositories = repositoriesOver(connectionOver({ query }));
   const market = await startSandbox({
     database: { ...repositories, transaction: (work) => work(repositories) },
     fileStore: { ...memoryFileStore(new Map()), remove: async () => {} },
@@ -24,8 +28,8 @@ export async function startUndoingMarket() {
   return {
     ...market,
     async undoing(call) {
-      await client.query('BEGIN');
-      return call().finally(() => client.query('ROLLBACK'));
+      await query('BEGIN');
+      return call().finally(() => query('ROLLBACK'));
     },
     async stop() {
       await market.stop();
