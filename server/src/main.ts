@@ -9,7 +9,6 @@ import { createPool } from './database/pool';
 import { postgresDatabase } from './database/postgres';
 import { type Dependencies, systemClock } from './dependencies';
 import { acceptConnections } from './events/connections';
-import { socketEvents } from './events/events';
 import { shareEvents } from './events/sharing';
 import { createSocketServer } from './events/socketServer';
 import { diskFileStore } from './gateways/fileStore';
@@ -33,12 +32,12 @@ process.on('uncaughtException', (err) => {
 const pool = createPool(settings.DATABASE_URL, log);
 await checkDatabase(pool);
 const io = createSocketServer();
-const stopSharingEvents = await shareEvents(io, settings.DATABASE_URL, log);
+const sharing = await shareEvents(io, settings.DATABASE_URL, log);
 
 const deps: Dependencies = {
   database: postgresDatabase(pool),
   clock: systemClock,
-  events: socketEvents(io),
+  events: sharing.events,
   secrets: secretsFrom(settings.AUTH_SECRET),
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   smsGateway: httpSmsGateway(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN),
@@ -64,4 +63,4 @@ stopKeepingAlive(server);
 await Promise.all([stopJobs(), io.close()]);
 await pool.end();
 // Last, so that the events of the last transactions go out.
-await stopSharingEvents();
+await sharing.stop();

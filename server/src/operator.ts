@@ -2,7 +2,6 @@ import { readDatabaseUrl } from './config';
 import { createPool } from './database/pool';
 import { postgresDatabase } from './database/postgres';
 import { systemClock } from './dependencies';
-import { socketEvents } from './events/events';
 import { shareEvents } from './events/sharing';
 import { createSocketServer } from './events/socketServer';
 import { createLog } from './log';
@@ -15,12 +14,12 @@ const pool = createPool(databaseUrl, log);
 await checkDatabase(pool);
 // No socket connects here. This one only passes events on to the running servers.
 const io = createSocketServer();
-const stopSharingEvents = await shareEvents(io, databaseUrl, log);
+const sharing = await shareEvents(io, databaseUrl, log);
 
-const core = { database: postgresDatabase(pool), clock: systemClock, events: socketEvents(io) };
+const core = { database: postgresDatabase(pool), clock: systemClock, events: sharing.events };
 const { succeeded, output } = await runCommand(core, process.argv.slice(2));
 (succeeded ? console.log : console.error)(output);
 process.exitCode = succeeded ? 0 : 1;
 
 await pool.end();
-await stopSharingEvents();
+await sharing.stop();

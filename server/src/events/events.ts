@@ -18,7 +18,7 @@ export function roomOf(audience: Audience): string {
   return 'sessionId' in audience ? `session:${audience.sessionId}` : `role:${audience.role}`;
 }
 
-export function socketEvents(io: Server): Events {
+export function socketEvents(io: Pick<Server, 'to' | 'in'>): Events {
   return {
     emit: (audience, name: string, payload) => io.to(roomOf(audience)).emit(name, payload),
     disconnect: (audience) => io.in(roomOf(audience)).disconnectSockets(true),

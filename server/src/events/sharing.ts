@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
@@ -6,16 +7,18 @@ import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 
 import { createPool } from '../database/pool';
+import type { Events } from './events';
+import { relayedEvents } from './relay';
 
 /**
  * Carries events to and from the other processes on this database, from the moment that it
- * resolves. Gives a way to stop, which waits for the events on their way out.
+ * resolves. Stopping waits for the events on their way out.
  */
 export async function shareEvents(
   io: Server,
   databaseUrl: string,
   log: Logger,
-): Promise<() => Promise<void>> {
+): Promise<{ events: Events; stop(): Promise<void> }> {
   const pool = createPool(databaseUrl, log);
   const listener = new EventEmitter();
   const sending = new Set<Promise<unknown>>();
@@ -42,11 +45,14 @@ export async function shareEvents(
     makeAppsCatchUp(io);
   });
 
-  return async () => {
+  async function stop(): Promise<void> {
+    await endOfTurn();
     await io.of('/').adapter.close();
     while (sending.size > 0) await Promise.allSettled(sending);
     await pool.end();
-  };
+  }
+
+  return { events: relayedEvents(io), stop };
 }
 
 /** Events sent while nothing listened are gone. An app that reconnects reads everything afresh. */
