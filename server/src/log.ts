@@ -1,7 +1,9 @@
-import { type Logger, pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 
 export function createLog(level: string): Logger {
-  return pino({ level, serializers: { err: withoutMessage } });
+  // Lines are written ten times a second, and at exit, in place of once for every call.
+  const output = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  return pino({ level, serializers: { err: withoutMessage } }, output);
 }
 
 // Messages from PostgreSQL and mail servers can quote a contact, so only the kind and place are kept.
