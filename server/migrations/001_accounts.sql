@@ -30,6 +30,7 @@ CREATE TABLE one_time_codes (
   tries_left integer NOT NULL,
   sent_at timestamptz(3) NOT NULL
 );
+CREATE INDEX one_time_codes_by_age ON one_time_codes (sent_at);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
@@ -48,6 +49,7 @@ CREATE TABLE rate_limits (
   calls integer NOT NULL,
   resets_at timestamptz(3) NOT NULL
 );
+CREATE INDEX rate_limits_by_reset ON rate_limits (resets_at);
 
 CREATE TABLE attempts (
   user_id uuid NOT NULL REFERENCES users,

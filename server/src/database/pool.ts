@@ -15,6 +15,8 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     types,
     connectionTimeoutMillis: 10 * SECOND,
     statement_timeout: 10 * SECOND,
+    // Compiling a statement takes far longer than any of ours takes to run.
+    options: '-c jit=off',
     // A process that hangs, or is cut off, must not hold its locks for ever.
     idle_in_transaction_session_timeout: 30 * SECOND,
     // A connection that only listens would otherwise never learn that its server has gone.

@@ -17,7 +17,8 @@ import { dealView } from './deals.views';
 
 export function selectOffer(core: Core, owner: User, offerId: string): Promise<Deal> {
   return transact(core, async (work) => {
-    const { offer, request } = found(await work.offers.lock(offerId));
+    const locked = found(await work.offers.lock(offerId));
+    const { offer, request } = locked;
     ownedBy(owner, request);
     if (offer.status === 'selected') {
       const [existing] = await work.deals.findByOffers([offerId]);
@@ -26,26 +27,25 @@ export function selectOffer(core: Core, owner: User, offerId: string): Promise<D
     enforce(refusalUnlessLive(offer, request, work.now));
 
     await endRequest(work, request, { status: 'selected', offerId });
-    return dealView(await openDeal(work, owner, { offer, request }), owner);
+    return dealView(await openDeal(work, owner, locked), owner);
   });
 }
 
 async function openDeal(
   work: Work,
   owner: User,
-  { offer, request }: LockedOffer,
+  { offer, request, senderContact }: LockedOffer,
 ): Promise<DealRecord> {
-  const offerer = found(await work.users.find(offer.offererId));
   const deal: DealRecord = {
     id: randomUUID(),
     requestId: request.id,
     offerId: offer.id,
     chatId: randomUUID(),
     ownerId: owner.id,
-    offererId: offerer.id,
+    offererId: offer.offererId,
     status: 'active',
     owner: { ...contactOf(owner), alias: request.ownerAlias, role: 'consumer' },
-    offerer: { ...contactOf(offerer), alias: offer.alias, role: offer.offererRole },
+    offerer: { ...found(senderContact), alias: offer.alias, role: offer.offererRole },
     requestTerms: request.terms,
     offerTerms: offer.terms,
     brokerage: false,
@@ -59,10 +59,10 @@ async function openDeal(
   };
   await work.deals.add(deal);
 
-  for (const userId of [owner.id, offerer.id]) {
+  for (const userId of [owner.id, offer.offererId]) {
     work.announce({ userId }, 'deal:created', { dealId: deal.id, requestId: request.id });
   }
-  work.notify(offerer.id, {
+  work.notify(offer.offererId, {
     kind: 'offer_selected',
     link: { to: 'deal', id: deal.id },
     subject: subjectOf(request.terms),

@@ -64,7 +64,7 @@ export function matchesRepository(db: Connection): MatchesRepository {
     },
 
     async listOwnerIds(search) {
-      const owners = await db.all<{ id: string }>(sql`
+      const owners = await db.search<{ id: string }>(sql`
         SELECT DISTINCT owner_id AS id FROM listings WHERE ${isMatch(search)}`);
       return owners.map(({ id }) => id);
     },

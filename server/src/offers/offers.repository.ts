@@ -1,6 +1,6 @@
 import type { MarketRole } from '@naranhi/domain/accounts/roles';
 import type { Instant } from '@naranhi/domain/common/time';
-import type { PricedTerms } from '@naranhi/domain/offers/offer';
+import type { PricedTerms, RevealedContact } from '@naranhi/domain/offers/offer';
 import type { OfferStatus } from '@naranhi/domain/offers/status';
 import sql, { type Sql } from 'sql-template-tag';
 
@@ -29,6 +29,8 @@ export interface RatedOffer extends OfferRecord {
 export interface LockedOffer {
   offer: RatedOffer;
   request: RequestRecord;
+  /** For the deal, should the offer be selected. Null once the sender's account is deleted. */
+  senderContact: RevealedContact | null;
 }
 
 type Sender = Pick<OfferRecord, 'offererId' | 'offererRole' | 'alias' | 'status'>;
@@ -124,17 +126,21 @@ export function offersRepository(db: Connection): OffersRepository {
     // A statement that waited for a lock sees the latest version only of the rows that it locks,
     // so the offer is locked too, after its request.
     async lock(id) {
-      const row = await db.first<RequestRecord & { offer: RatedOffer }>(sql`
+      const row = await db.first<RequestRecord & Omit<LockedOffer, 'request'>>(sql`
         WITH request AS (
           ${REQUESTS} WHERE id = (SELECT request_id FROM offers WHERE id = ${id}) FOR NO KEY UPDATE
         )
-        SELECT request.*, to_json(offer) AS offer FROM request, LATERAL (
+        SELECT request.*, to_json(offer) AS offer, (
+          SELECT json_build_object('displayName', display_name, 'phone', phone) FROM users
+          WHERE id = offer."offererId" AND deleted_at IS NULL
+        ) AS "senderContact"
+        FROM request, LATERAL (
           ${OFFERS} WHERE offers.id = ${id} AND request_id = request.id FOR NO KEY UPDATE OF offers
         ) offer`);
       if (!row) return undefined;
 
-      const { offer, ...request } = row;
-      return { offer, request };
+      const { offer, senderContact, ...request } = row;
+      return { offer, request, senderContact };
     },
 
     async withdraw(id) {

@@ -11,11 +11,12 @@ import { readOffer } from './reading.actions';
 
 export async function withdrawOffer(core: Core, sender: User, id: string): Promise<OfferDetail> {
   await transact(core, async (work) => {
-    const { offer, request } = found(await work.offers.lock(id));
+    const locked = found(await work.offers.lock(id));
+    const { offer, request } = locked;
     if (offer.offererId !== sender.id) throw new Refusal('not_offer_sender');
     // Withdrawing again is a retry after a lost reply.
     if (offer.status !== 'withdrawn') enforce(refusalUnlessLive(offer, request, work.now));
-    await withdrawIfLive(work, { offer, request });
+    await withdrawIfLive(work, locked);
   });
   return readOffer(core, sender, id);
 }

@@ -3,6 +3,7 @@ import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
 import { DAY, MINUTE, SECOND } from '@naranhi/domain/common/time';
 import { expect, test } from 'vitest';
 
+import { authenticate } from '../../src/auth/sessions.actions';
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
 import { connectWith } from '../support/sockets';
@@ -92,4 +93,15 @@ test('a socket is disconnected when its token ends', async () => {
   const socket = await connectWith(tokens.accessToken);
 
   await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('calls that arrive together are each taken as their own account', async () => {
+  const people = [await market.person('consumer'), await market.person('agent')];
+  const tokens = await Promise.all(people.map((person) => person.tokens()));
+
+  const callers = await Promise.all(
+    tokens.map(({ accessToken }) => authenticate(market.deps, accessToken)),
+  );
+
+  expect(callers.map(({ user }) => user.id)).toEqual(people.map(({ id }) => id));
 });

@@ -48,10 +48,27 @@ test.each([
   ['part of the model, in any case', { model: 's26' }, ['Galaxy S26']],
   ['the model, however it is spaced', { model: 'i phone18' }, ['iPhone 18']],
   ['the model, in which % is no wildcard', { model: '%' }, []],
+  ['the middle of the model', { model: 'laxy' }, ['Galaxy S26']],
+  ['the model, in which quotes and operators are only text', { model: "x' | 'i\\" }, []],
+  ['the model, which may be left blank', { model: ' ' }, ['Galaxy S26', 'iPhone 18']],
   ['capacity', { capacityGb: 512 }, ['iPhone 18']],
   ['subscription type', { subscription: 'port' }, ['Galaxy S26']],
 ])('phones are filtered by %s', async (_, query, names) => {
   expect(await foundBy('phone_seller', query)).toEqual(names);
+});
+
+test.each([
+  ['by its new terms', '플립', 1],
+  ['no longer by its old terms', 'iPhone', 0],
+])('an edited request is found %s', async (_, model, count) => {
+  const owner = await market.person('consumer');
+  const { id } = await post(owner, phoneRequest({ model: 'iPhone 18' }));
+  await owner.call(requestsApi.edit, { id, body: phoneRequest({ model: '갤럭시 Z 플립7' }) });
+
+  const seller = await market.person('phone_seller');
+  const { items } = await seller.call(requestsApi.browse, { query: { model } });
+
+  expect(items).toHaveLength(count);
 });
 
 test("a filter does not open another role's category", async () => {

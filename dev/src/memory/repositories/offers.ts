@@ -57,7 +57,14 @@ export function offersRepository(tables: Tables): OffersRepository {
 
     async lock(id) {
       const offer = offers.first({ id });
-      return offer && { offer: rated(offer), request: requests.one({ id: offer.requestId }) };
+      if (!offer) return undefined;
+
+      const sender = users.first({ id: offer.offererId });
+      return {
+        offer: rated(offer),
+        request: requests.one({ id: offer.requestId }),
+        senderContact: sender ? { displayName: sender.displayName, phone: sender.phone } : null,
+      };
     },
 
     async withdraw(id) {
