@@ -12,6 +12,8 @@ const CONTACT_PATTERNS = {
   mobile: `${START}${ZERO}${GAP}[1일]${GAP}${ZERO}(?:${GAP}${DIGIT}){8}`,
   // Older prefixes and odder separators count only in a number's usual groups, or dates would.
   groupedMobile: `${START}(?:0|82[ -])1[016-9][ .,~-]{0,3}\\d{3,4}[ .,~-]{0,3}\\d{4}(?!\\d)`,
+  // No price or date goes on in this shape, so it counts even straight after one.
+  wholeMobile: '(?<!\\d)010-?\\d{4}-?\\d{4}(?!\\d)',
   international: `\\+ ?82(?:${GAP}\\d){8}`,
   landline: `${START}0(?:2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)`,
   nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?![\\d만원])`,
@@ -21,7 +23,7 @@ const CONTACT_PATTERNS = {
   handle: `@${HANDLE}`,
   koreanMessenger: `${KOREAN_MESSENGER} ?(?:아이디|id)?[은는]?[ :=]{0,3}${HANDLE}`,
   // "카톡으로 PDF" and "카카오 Pay" are innocent, so looser wordings need what looks like an id.
-  evidentKoreanId: `(?<![가-힣])(?:${KOREAN_MESSENGER}|카카오|라인|텔레)(?:으?로)?[ :=(-]{0,3}[a-z]{3,}[0-9_]`,
+  evidentKoreanId: `(?<![가-힣])(?:${KOREAN_MESSENGER}|카카오|라인|텔레)(?:으?로)?(?: ?주세요)?[ :=(-]{0,3}[a-z]{3,}[0-9_]`,
   // In English an id has to be announced or look like one, or any next word would count.
   announcedId: `(?:${ENGLISH_MESSENGER}(?: ?id\\b| ?[:=])|\\bline id\\b)[ :=]{0,3}(?:is )?${HANDLE}`,
   evidentId: `${ENGLISH_MESSENGER} [a-z]+[0-9_]`,
