@@ -10,7 +10,7 @@ export const messageInput = z.object({
   chatId: id,
   body: text(MAX_BODY_LENGTH).min(1),
   /** Chosen by the sender. Sending it again gives the first message back. */
-  clientId: text(64).min(1).optional(),
+  clientId: text(64).min(1).nullish(),
 });
 export type MessageInput = z.output<typeof messageInput>;
 
