@@ -22,12 +22,12 @@ export function MapFrame({ fills, children, ...map }: Props): ReactElement {
   const { t } = useWords();
   const { MapView } = device();
   return (
-    <View style={fills && styles.filling}>
+    <View style={fills && styles.creditAbove}>
       <View style={[styles.map, fills ? styles.filling : styles.panel]}>
         <MapView {...map} />
         {children}
       </View>
-      <Text step="caption" align="right" style={[styles.credit, fills && styles.creditOnMap]}>
+      <Text step="caption" align="right" style={styles.credit}>
         {t(gazetteer.isSample ? 'places.sampleMark' : 'places.credit')}
       </Text>
     </View>
@@ -38,13 +38,6 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: mapColors.surroundings },
   filling: { flex: 1 },
   panel: { height: 240, borderRadius: radius.section, borderWidth: 1, borderColor: colors.field },
-  credit: { paddingVertical: 2 },
-  creditOnMap: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    paddingHorizontal: 8,
-    borderBottomLeftRadius: 8,
-    backgroundColor: colors.page,
-  },
+  credit: { paddingVertical: 2, paddingHorizontal: 4 },
+  creditAbove: { flex: 1, flexDirection: 'column-reverse' },
 });

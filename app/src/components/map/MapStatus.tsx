@@ -52,7 +52,7 @@ function describeTotal({ pins, clusters }: Pins, { t }: Words): string {
 const styles = StyleSheet.create({
   pill: {
     position: 'absolute',
-    top: 30,
+    top: 12,
     alignSelf: 'center',
     maxWidth: '92%',
     minHeight: 36,
