@@ -62,7 +62,12 @@ export function QueueFigures({ counts, choice, onChoose }: Props): ReactElement 
                   {count}
                 </Text>
               </View>
-              <Text step={isChosen ? 'badge' : 'caption'} align="center">
+              <Text
+                step={isChosen ? 'badge' : 'caption'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {name}
               </Text>
             </Touchable>

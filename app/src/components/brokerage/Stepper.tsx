@@ -62,7 +62,7 @@ function StepColumn({ step, progress }: Props & { step: Step }): ReactElement {
         />
         <Track to={stepAfter(step)} progress={progress} />
       </Row>
-      <Text step="badge" color={ink} align="center">
+      <Text step="badge" color={ink} align="center" numberOfLines={1} adjustsFontSizeToFit>
         {name}
       </Text>
       {date !== undefined && (

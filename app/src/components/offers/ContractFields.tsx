@@ -2,11 +2,13 @@ import { contractTerms } from '@naranhi/domain/offers/offer';
 import { contractTotal } from '@naranhi/domain/offers/terms';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { useWords } from '../../i18n/words';
 import { numberFrom, wonFrom } from '../../utils/typed';
 import { MoneyField } from '../form/MoneyField';
 import { Card } from '../ui/Card';
+import { LargeAmount } from '../ui/LargeAmount';
 import { Text } from '../ui/Text';
 import { MonthsField } from './MonthsField';
 import type { OfferEntry } from './offerValues';
@@ -49,9 +51,9 @@ function LiveTotal({ form }: { form: OfferEntry }): ReactElement {
   const { priceKrw, monthlyFeeKrw, contractMonths } = contract;
   return (
     <>
-      <Text aria-live="polite" step="pageTitle">
-        {won(contractTotal(priceKrw, monthlyFeeKrw, contractMonths))}
-      </Text>
+      <View aria-live="polite">
+        <LargeAmount amount={won(contractTotal(priceKrw, monthlyFeeKrw, contractMonths))} />
+      </View>
       <Text step="small" color="onHighlight">
         {won(priceKrw)} + {won(monthlyFeeKrw)} × {contractMonths}
       </Text>

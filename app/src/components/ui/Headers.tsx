@@ -21,7 +21,7 @@ interface Props {
 export function RootHeader({ title, children }: Props): ReactElement {
   return (
     <Row style={styles.root}>
-      <Text grow role="heading" step="pageTitle">
+      <Text grow role="heading" step="pageTitle" numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </Text>
       {children}

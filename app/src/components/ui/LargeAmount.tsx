@@ -5,7 +5,7 @@ import type { Color } from '../../theme/colors';
 import { Text } from './Text';
 
 /** How many characters of the larger size fit across a card on a small phone. */
-const ROOM = 15;
+const ROOM = 14;
 
 interface Props {
   amount: string;
