@@ -7,6 +7,7 @@ import { found, Refusal } from '@naranhi/domain/api/refusal';
 
 import { redeemCode } from '../auth/codes.actions';
 import type { Session } from '../auth/sessions.repository';
+import { releaseCasesOf } from '../brokerage/departure.actions';
 import type { Core, Dependencies } from '../dependencies';
 import { leaveMembership } from '../membership/departure.actions';
 import { withdrawOffersOf } from '../offers/withdrawal.actions';
@@ -60,6 +61,7 @@ export function grantRole(core: Core, userId: string, role: Role): Promise<void>
   return transact(core, async (work) => {
     const user = found(await work.users.lock(userId));
     await leaveMarket(work, userId);
+    if (role !== 'staff') await releaseCasesOf(work, userId);
     await work.users.save({
       ...user,
       role,

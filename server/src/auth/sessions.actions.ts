@@ -10,7 +10,7 @@ import { after, type Instant, SECOND } from '@naranhi/domain/common/time';
 
 import type { User } from '../accounts/users.repository';
 import type { Core, Dependencies } from '../dependencies';
-import type { Work } from '../work';
+import { transact, type Work } from '../work';
 import { redeemCode } from './codes.actions';
 import type { Session } from './sessions.repository';
 
@@ -28,19 +28,23 @@ export async function signIn(deps: Dependencies, contact: string, code: string):
   return startSession(deps, contact);
 }
 
-export async function startSession(deps: Dependencies, provenContact: string): Promise<Tokens> {
-  const user = await deps.database.users.findByContact(provenContact);
-  if (user?.suspendedAt) throw new Refusal('account_suspended');
+export function startSession(deps: Dependencies, provenContact: string): Promise<Tokens> {
+  return transact(deps, async ({ users, sessions, now }) => {
+    const known = await users.findByContact(provenContact);
+    // Locked, so that no session slips in behind a deletion or a suspension.
+    const user = known && (await users.lock(known.id));
+    if (user?.suspendedAt) throw new Refusal('account_suspended');
 
-  const session: Session = {
-    id: randomUUID(),
-    userId: user?.id ?? null,
-    provenContact: user ? null : provenContact,
-    generation: 0,
-    expiresAt: after(deps.clock.now(), SESSION_LIFETIME),
-  };
-  await deps.database.sessions.add(session);
-  return issueTokens(deps, { session, user }, 0);
+    const session: Session = {
+      id: randomUUID(),
+      userId: user?.id ?? null,
+      provenContact: user ? null : provenContact,
+      generation: 0,
+      expiresAt: after(now, SESSION_LIFETIME),
+    };
+    await sessions.add(session);
+    return issueTokens(deps, { session, user }, 0);
+  });
 }
 
 /** Role, tier and verification come from the database. The token only names the session. */

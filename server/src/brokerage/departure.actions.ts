@@ -15,6 +15,13 @@ export async function leaveCasesOf(work: Work, userId: string): Promise<void> {
   }
 }
 
+/** For a staff member who takes another role. */
+export async function releaseCasesOf(work: Work, userId: string): Promise<void> {
+  for (const record of await work.cases.lockAllOf(userId)) {
+    if (record.staffId === userId) await unassign(work, record, userId);
+  }
+}
+
 /** The case stays as it is: a signed contract outlives an account, so staff decide what follows. */
 async function removeParty(
   work: Work,

@@ -15,13 +15,13 @@ export interface ReportsRepository {
   /** False if this reporter has reported the target before. */
   add(report: Report, reporterId: string): Promise<boolean>;
   find(id: string): Promise<Report | undefined>;
-  /** One for each open report, oldest first. */
+  /** One for each open report whose reporter still has an account, oldest first. */
   openReasons(targetId: string): Promise<string[]>;
   /** Gives the number of reports that were open. */
   resolveOpen(targetId: string, resolution: Resolution): Promise<number>;
 }
 
-export function openReasonsOn(targetId: string | Sql): Sql {
+export function openReasonsOn(targetId: Sql): Sql {
   return sql`ARRAY(
     SELECT reason FROM reports WHERE target_id = ${targetId} AND status = 'open'
     ORDER BY reports.created_at, reports.id
@@ -45,10 +45,11 @@ export function reportsRepository(db: Connection): ReportsRepository {
         FROM reports WHERE id = ${id}`),
 
     async openReasons(targetId) {
-      const { reasons } = await db.one<{ reasons: string[] }>(
-        sql`SELECT ${openReasonsOn(targetId)} AS reasons`,
-      );
-      return reasons;
+      const reports = await db.all<Pick<Report, 'reason'>>(sql`
+        SELECT reason FROM reports JOIN users ON users.id = reporter_id
+        WHERE target_id = ${targetId} AND status = 'open' AND deleted_at IS NULL
+        ORDER BY reports.created_at, reports.id`);
+      return reports.map(({ reason }) => reason);
     },
 
     resolveOpen: (targetId, { outcome, moderatorId, resolvedAt }) =>

@@ -8,8 +8,7 @@ export function openReasonsOn({ reports }: Tables, targetId: string): string[] {
   return byAge(reports.all({ targetId, status: 'open' })).map(({ reason }) => reason);
 }
 
-export function reportsRepository(tables: Tables): ReportsRepository {
-  const { reports } = tables;
+export function reportsRepository({ reports, users }: Tables): ReportsRepository {
   return {
     async add(report, reporterId) {
       if (reports.has({ targetId: report.targetId, reporterId })) return false;
@@ -24,7 +23,10 @@ export function reportsRepository(tables: Tables): ReportsRepository {
       return report;
     },
 
-    openReasons: async (targetId) => openReasonsOn(tables, targetId),
+    openReasons: async (targetId) =>
+      byAge(reports.all({ targetId, status: 'open' }))
+        .filter(({ reporterId }) => users.has({ id: reporterId }))
+        .map(({ reason }) => reason),
 
     // No route reads a resolution back, so only the status is kept.
     resolveOpen: async (targetId) =>
