@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { market } from '../support/market';
 import { openApp, tap, type } from '../support/openApp';
@@ -18,6 +18,17 @@ test('a number that is no mobile is refused under its field', async () => {
   await tap('Send code');
 
   expect(await screen.findByText(/^Enter a Korean mobile number/)).toBeVisible();
+});
+
+test('the return key asks for the code', async () => {
+  const member = await market.person('consumer');
+  await openApp();
+
+  await userEvent.type(await screen.findByLabelText('Mobile number'), member.phone, {
+    submitEditing: true,
+  });
+
+  expect(await screen.findByText('Enter your code')).toBeVisible();
 });
 
 test('a wrong code is refused under its field', async () => {

@@ -10,7 +10,7 @@ import { TextField } from './TextField';
 
 /** A six-digit one-time code, which the phone offers to fill in from the message. */
 export function CodeField<Values extends FieldValues>(
-  props: Pick<FieldProps<Values>, 'form' | 'name'>,
+  props: Pick<FieldProps<Values>, 'form' | 'name'> & { onSubmitEditing?(): void },
 ): ReactElement {
   const { t } = useWords();
   return (

@@ -20,10 +20,15 @@ const INPUTS: Record<ContactKind, Omit<InputProps, 'label'>> = {
   },
 };
 
+interface Props<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
+  kind: ContactKind;
+  onSubmitEditing?(): void;
+}
+
 export function ContactField<Values extends FieldValues>({
   kind,
   ...field
-}: Omit<FieldProps<Values>, 'label'> & { kind: ContactKind }): ReactElement {
+}: Props<Values>): ReactElement {
   const { t } = useWords();
   return (
     <TextField {...field} {...INPUTS[kind]} label={t(`signIn.${kind}`)} returnKeyType="done" />

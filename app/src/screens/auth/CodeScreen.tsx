@@ -32,7 +32,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
           title={formatPhone(contactIn(contact))}
           detail={t('signIn.codeSent')}
         />
-        <CodeField form={form} name="code" />
+        <CodeField form={form} name="code" onSubmitEditing={() => void form.submit()} />
         <ResendCodeButton contact={contact} waitSeconds={resendAfterSeconds} />
       </Form>
     </Screen>

@@ -64,7 +64,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             value={kind}
             onChange={setKind}
           />
-          <ContactField key={kind} form={form} name={kind} kind={kind} />
+          <ContactField
+            key={kind}
+            form={form}
+            name={kind}
+            kind={kind}
+            onSubmitEditing={() => void form.submit()}
+          />
           <Card look="hero">
             <Icon name="shield-lock-outline" size={28} color="accent" />
             <Text step="subhead" color="onPrimary">
