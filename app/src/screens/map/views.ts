@@ -5,8 +5,8 @@ import { boundsOf } from '@naranhi/domain/places/locate';
 
 import { gazetteer } from '../../config/seoul';
 
-/** From Gimpo Airport to Godeok. All of Seoul would be small on an upright phone. */
-const BUILT_UP_SEOUL: Bounds = { south: 37.43, north: 37.69, west: 126.81, east: 127.17 };
+/** From Gimpo Airport to Godeok, with room for half a pin on either side. */
+const BUILT_UP_SEOUL: Bounds = { south: 37.43, north: 37.69, west: 126.78, east: 127.2 };
 
 const AROUND_A_PLACE_KM = 1;
 const MARGIN_AROUND_A_CLUSTER = 1.4;
