@@ -87,8 +87,8 @@ export const profile = strings({
     },
     deletion: {
       title: '계정 삭제',
-      goes: '지워지는 것',
-      stays: '남는 것',
+      goes: '삭제되는 정보',
+      stays: '남는 정보',
       effects: {
         details: '이름, 닉네임, 번호, 이메일과 알림이 지워져요.',
         requests: '모집 중인 요청은 내려가고, 받은 제안은 미선택 처리돼요.',

@@ -82,7 +82,7 @@ export const casework = strings({
     },
   },
   ko: {
-    menu: '이 중개 건',
+    menu: '중개 관리',
     keep: '그대로 두기',
     heldBy: '{{alias}} 님이 맡고 있어요.',
     actions: {
@@ -131,7 +131,7 @@ export const casework = strings({
     },
     planning: {
       detail: '양쪽 당사자 모두 볼 수 있어요.',
-      setsDeadlines: '이후의 법정 기한은 이 날부터 계산해요.',
+      setsDeadlines: '이후의 법정 기한은 이날부터 계산해요.',
       confirm: '예정일 저장',
     },
     noting: {
