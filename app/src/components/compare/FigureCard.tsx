@@ -23,13 +23,14 @@ interface Props {
 export function FigureCard({ figure, isMain, viewer, footnote }: Props): ReactElement {
   const words = useWords();
   const { t, won } = words;
+  const total = won(figure.totalKrw);
   return (
     <View style={styles.card}>
       <Stack accessible gap={2} style={[styles.total, isMain && styles.mainTotal]}>
         <Text step="capitals" color={isMain ? 'onHighlight' : 'secondary'}>
           {labelOf(figure.name, words, viewer)}
         </Text>
-        <LargeAmount amount={won(figure.totalKrw)} />
+        {isMain ? <LargeAmount amount={total} /> : <Text step="section">{total}</Text>}
       </Stack>
 
       <Stack gap={10} style={styles.parts}>

@@ -6,6 +6,7 @@ import type { EntryForm } from '../../hooks/useEntryForm';
 import { useVoiceOver } from '../../hooks/useVoiceOver';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** What every field takes. */
@@ -23,6 +24,8 @@ type Props<Values extends FieldValues> = Omit<FieldProps<Values>, 'label'> & {
   label?: string;
   /** A better wording of the error, where the control knows more than the schema. */
   errorWording?: string;
+  /** Stands at the end of the line under the control. */
+  counter?: ReactNode;
   children: ReactNode;
 };
 
@@ -47,16 +50,21 @@ export function Field<Values extends FieldValues>(props: Props<Values>): ReactEl
         </Text>
       )}
       {props.children}
-      {note !== undefined && (
-        <Text
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          step="caption"
-          color={error ? 'danger' : 'quiet'}
-          style={styles.indented}
-        >
-          {note}
-        </Text>
+      {(note !== undefined || props.counter) && (
+        <Row align="flex-start" style={[styles.indented, styles.under]}>
+          {note !== undefined && (
+            <Text
+              grow
+              role={error ? 'alert' : undefined}
+              aria-live="polite"
+              step="caption"
+              color={error ? 'danger' : 'quiet'}
+            >
+              {note}
+            </Text>
+          )}
+          {props.counter}
+        </Row>
       )}
     </View>
   );
@@ -65,6 +73,7 @@ export function Field<Values extends FieldValues>(props: Props<Values>): ReactEl
 const styles = StyleSheet.create({
   field: { gap: 6 },
   indented: { marginHorizontal: 4 },
+  under: { justifyContent: 'flex-end' },
 });
 
 /** The grey pill that inputs and picker rows share. */

@@ -13,6 +13,7 @@ import { Text } from '../ui/Text';
 
 // The action bar rides on the keyboard, and a field's error goes under the field.
 const ROOM_UNDER_CARET = 140;
+const ROOM_FOR_SECTION_TITLE = 76;
 
 interface Props<Values extends FieldValues> {
   form: EntryForm<Values>;
@@ -33,7 +34,7 @@ export function Form<Values extends FieldValues>(props: Props<Values>): ReactEle
     const fields = refusedFields.flatMap((name) => anchors.get(name) ?? []);
     if (!page || fields.length === 0) return;
     void Promise.all(fields.map((field) => topOf(field, page))).then((tops) =>
-      scroller.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - 24) }),
+      scroller.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ROOM_FOR_SECTION_TITLE) }),
     );
   }, [refusedFields, anchors]);
 

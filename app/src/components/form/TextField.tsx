@@ -15,15 +15,22 @@ export function TextField<Values extends FieldValues>(props: Props<Values>): Rea
   const { form, name, isOptional, help, countsTo, ...input } = props;
   const { field, fieldState } = useController({ control: form.control, name });
   const text: string = field.value;
+  const counter = countsTo !== undefined && (
+    <Text step="caption" align="right" color={text.length > countsTo ? 'danger' : 'quiet'}>
+      {text.length} / {countsTo}
+    </Text>
+  );
 
   return (
-    <Field form={form} name={name} label={input.label} isOptional={isOptional} help={help}>
+    <Field
+      form={form}
+      name={name}
+      label={input.label}
+      isOptional={isOptional}
+      help={help}
+      counter={counter}
+    >
       <Input value={text} onChangeText={field.onChange} isInvalid={fieldState.invalid} {...input} />
-      {countsTo !== undefined && (
-        <Text step="caption" align="right" color={text.length > countsTo ? 'danger' : 'quiet'}>
-          {text.length} / {countsTo}
-        </Text>
-      )}
     </Field>
   );
 }
