@@ -10,7 +10,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'journeys', testDir: 'journeys' },
-    { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'screenshots', testDir: 'screenshots', fullyParallel: true },
   ],
   use: {
     actionTimeout: 20_000,

@@ -2,8 +2,8 @@ import { formatPhone } from '@naranhi/domain/accounts/contact';
 import { activeDeal } from '@naranhi/domain/test/steps';
 import { expect } from '@playwright/test';
 
-import { allowCamera, denyCamera, pickLicenceWith } from '../support/accounts';
 import { test } from '../support/journey';
+import { allowCamera, denyCamera, pickPhotos } from '../support/photos';
 
 test('an agent signs up by e-mail, is rejected, applies again and is approved', async ({
   market,
@@ -26,7 +26,7 @@ test('an agent signs up by e-mail, is rejected, applies again and is approved', 
     await agent.sees('It works for 10 minutes.');
     await agent.type('Code', market.codes.lastTo('+821023456789'));
     await agent.tap('Real estate agent', 'radio');
-    await pickLicenceWith(agent, 'Photos');
+    await pickPhotos(agent, 'Photos');
     await agent.type('Business name', '한강공인');
     await agent.type('Registration number', '11710-2024-00123');
     await agent.tap('Agree to all', 'checkbox');
@@ -65,7 +65,7 @@ test('with the camera denied, the picker opens and the licence is sent', async (
   await denyCamera(seller);
 
   await seller.tap('Add your licence');
-  await pickLicenceWith(seller, 'Camera');
+  await pickPhotos(seller, 'Camera');
   await seller.sees('Naranhi is not allowed to use the camera.');
   await seller.type('Business name', '강변모바일');
   await seller.type('Registration number', '214-86-01234');

@@ -1,8 +1,8 @@
 import { feedOf, reportByMany, writtenPost } from '@naranhi/domain/test/community/steps';
 import { expect } from '@playwright/test';
 
-import { pickPhotos } from '../support/community';
 import { test } from '../support/journey';
+import { pickPhotos } from '../support/photos';
 
 async function openFeed(openPhone, person) {
   const phone = await openPhone(person);

@@ -1,11 +1,9 @@
 import { applyWithLicence } from '@naranhi/dev/uploading';
 import { post } from '@naranhi/domain/test/steps';
 
-import { allowCamera, denyCamera, newcomer, pickLicenceWith } from '../support/accounts';
+import { newcomer } from '../support/accounts';
+import { allowCamera, denyCamera, pickPhotos } from '../support/photos';
 import { tour } from '../support/shoot';
-
-const scrollTo = (phone, text) =>
-  phone.control('heading', text).evaluate((heading) => heading.scrollIntoView());
 
 tour('signing up', async ({ market, open, t, shoot }) => {
   const phone = await open(await newcomer(market, 'junho.park@example.com'));
@@ -24,14 +22,14 @@ tour('signing up', async ({ market, open, t, shoot }) => {
 
   await phone.tap(t('market.roles.provider'), 'radio');
   await phone.tap(t('market.categories.moving'), 'radio');
-  await scrollTo(phone, t('signUp.role'));
+  await phone.scrollTo(t('signUp.role'));
   await shoot(phone, 'sign-up-role');
 
-  await scrollTo(phone, t('verification.licence'));
+  await phone.scrollTo(t('verification.licence'));
   await shoot(phone, 'sign-up-licence');
 
   await phone.tap(t('signUp.agreeToAll'), 'checkbox');
-  await scrollTo(phone, t('signUp.agreements'));
+  await phone.scrollTo(t('signUp.agreements'));
   await shoot(phone, 'sign-up-consents');
 
   await phone.tap(t('legal.titles.privacy'));
@@ -46,7 +44,7 @@ tour('getting verified', async ({ market, open, t, shoot }) => {
 
   await agent.tap(t('verification.standings.licence_missing.action'));
   await denyCamera(agent);
-  await pickLicenceWith(agent, t('verification.useCamera'));
+  await pickPhotos(agent, t('verification.useCamera'));
   await shoot(agent, 'verification-camera-denied');
 
   await allowCamera(agent);
@@ -90,10 +88,10 @@ tour('the profile', async ({ market, open, t, shoot }) => {
   await post(member);
   const phone = await open(member);
   await phone.tap(t('common.tabs.Profile'), 'tab');
-  await phone.sees(t('profile.myDeals'));
+  await phone.sees(t('deals.mine'));
   await shoot(phone, 'profile');
 
-  await scrollTo(phone, t('profile.about'));
+  await phone.scrollTo(t('profile.about'));
   await shoot(phone, 'profile-end');
 
   await phone.text(t('profile.language')).click();

@@ -15,11 +15,6 @@ import { activeDeal } from '@naranhi/domain/test/steps';
 import { tour } from '../support/shoot';
 
 const named = (text) => new RegExp(text);
-const scrollTo = (phone, text) =>
-  phone
-    .text(text)
-    .last()
-    .evaluate((it) => it.scrollIntoView({ block: 'center' }));
 
 /** A sale that was viewed five days ago and signed today. */
 async function signedSale(market) {
@@ -81,10 +76,10 @@ tour('following a case', async ({ market, open, t, shoot }) => {
   await phone.tap(t('brokerage.wholeChecklist'));
   await shoot(phone, 'brokerage-checklist');
   await phone.tap(t('common.close'));
-  await scrollTo(phone, t('brokerage.history'));
+  await phone.scrollTo(t('brokerage.history'));
   await shoot(phone, 'brokerage-history');
 
-  await phone.tap(t('brokerage.thread.open'));
+  await phone.tap(named(t('brokerage.thread.open')));
   await phone.sees('몇 통');
   await shoot(phone, 'brokerage-thread');
 
@@ -92,7 +87,7 @@ tour('following a case', async ({ market, open, t, shoot }) => {
   await move(staff, id, 'contract', 'registration');
   await move(staff, id, 'registration', 'done');
   await phone.sees(t('brokerage.states.done.title'));
-  await scrollTo(phone, t('brokerage.fixedFee'));
+  await phone.text(t('brokerage.fixedFee')).scrollIntoViewIfNeeded();
   await shoot(phone, 'brokerage-done');
 });
 

@@ -16,7 +16,7 @@ import {
 } from '@naranhi/domain/test/community/steps';
 import { activeDeal, requestWithOffers } from '@naranhi/domain/test/steps';
 
-import { pickPhotos } from '../support/community';
+import { pickPhotos } from '../support/photos';
 import { tour } from '../support/shoot';
 
 const REVIEW = {
@@ -95,7 +95,7 @@ tour('reading the community', async ({ market, open, t, shoot }) => {
   await shoot(phone, 'community-empty');
 
   await phone.tap(t('common.tabs.Profile'), 'tab');
-  await phone.tap(t('profile.blockedAuthors'));
+  await phone.tap(t('community.blocks.list'));
   await phone.sees(commenter.nickname);
   await shoot(phone, 'community-blocked');
 });

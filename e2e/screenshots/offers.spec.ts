@@ -20,12 +20,6 @@ async function posted(market, terms) {
   return { owner, ...(await post(owner, terms)) };
 }
 
-const scrollTo = (phone, shown) =>
-  phone
-    .text(shown)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-
 tour('an agent browses and answers', async ({ market, open, t, shoot }) => {
   const agent = await market.person('agent');
   const sold = await posted(market, sellRequest({ complexName: '헬리오시티', price: 21.5 * EOK }));
@@ -69,7 +63,7 @@ tour('an agent browses and answers', async ({ market, open, t, shoot }) => {
   await phone.text('잠실동').click();
   await waitForTiles(phone);
   await shoot(phone, 'listing');
-  await scrollTo(phone, t('browse.sealed'));
+  await phone.scrollTo(t('browse.sealed'));
   await shoot(phone, 'listing-place');
   await phone.tap(t('offers.send'));
   await phone.type(t('offers.prices.sale'), '12억 8천');
@@ -86,11 +80,11 @@ tour('an agent browses and answers', async ({ market, open, t, shoot }) => {
   await phone.pickDate(t('offers.flat.availableDate'), inDays(60));
   await phone.tap(t('offers.addVisit'));
   await phone.pickDate(t('offers.visit', { number: 1 }), inDays(2));
-  await scrollTo(phone, t('offers.flat.title'));
+  await phone.scrollTo(t('offers.flat.title'));
   await shoot(phone, 'send-offer-flat');
-  await scrollTo(phone, t('offers.consultation'));
+  await phone.scrollTo(t('offers.consultation'));
   await shoot(phone, 'send-offer-visits');
-  await scrollTo(phone, t('offers.preview'));
+  await phone.scrollTo(t('offers.preview'));
   await shoot(phone, 'send-offer-figures');
 });
 
@@ -113,7 +107,7 @@ tour('a phone seller answers', async ({ market, open, t, shoot }) => {
   await phone.tap(t('offers.requiredPlan.title'), 'switch');
   await phone.type(t('offers.requiredPlan.fee'), '109,000');
   await phone.type(t('offers.requiredPlan.months'), '6');
-  await scrollTo(phone, 'SKT');
+  await phone.scrollTo('SKT');
   await shoot(phone, 'send-offer-conditions');
 
   const body = phoneRequest({ capacityGb: 512 }, { notes: '512GB로 바꿨어요. 색상은 상관없어요.' });

@@ -14,9 +14,6 @@ import { offerOn, post, select } from '@naranhi/domain/test/steps';
 import { waitForTiles } from '../support/map';
 import { tour } from '../support/shoot';
 
-const scrollTo = (phone, heading) =>
-  phone.control('heading', heading).evaluate((element) => element.scrollIntoView());
-
 tour('home', async ({ market, open, t, shoot }) => {
   const owner = await market.person('consumer');
   const newcomer = await open(owner);
@@ -34,7 +31,7 @@ tour('home', async ({ market, open, t, shoot }) => {
   const phone = await open(owner);
   await phone.sees('상계주공7단지');
   await shoot(phone, 'home');
-  await scrollTo(phone, t('home.deals'));
+  await phone.scrollTo(t('home.deals'));
   await shoot(phone, 'home-lower');
 });
 
@@ -72,7 +69,7 @@ tour('a new request', async ({ market, open, t, shoot }) => {
   await phone.doesNotSee(t('requests.placeNeeded'));
   await waitForTiles(phone);
   await shoot(phone, 'form-sell');
-  await scrollTo(phone, t('requests.sections.home'));
+  await phone.scrollTo(t('requests.sections.home'));
   await shoot(phone, 'form-sell-terms');
 
   await phone.tap(t('common.back'));
@@ -95,9 +92,9 @@ tour('editing a request', async ({ market, open, t, shoot }) => {
   await phone.sees(t('requests.editNotice'));
   await waitForTiles(phone);
   await shoot(phone, 'form-edit');
-  await scrollTo(phone, t('requests.sections.terms'));
+  await phone.scrollTo(t('requests.sections.terms'));
   await shoot(phone, 'form-find-terms');
-  await scrollTo(phone, t('requests.sections.notes'));
+  await phone.scrollTo(t('requests.sections.notes'));
   await shoot(phone, 'form-find-notes');
 
   await phone.tap(t('requests.preview'));

@@ -28,7 +28,7 @@ export const test = base.extend({
     const opened = [];
     const crashes = [];
 
-    await use(async (person, { language = 'en', width = 390 } = {}) => {
+    await use(async (person, { language = 'en', width = 390, beforeStart } = {}) => {
       const origin = process.env.PREVIEW_URL;
       const keychain = { name: 'preview.keychain', value: JSON.stringify(await person?.tokens()) };
       const context = await browser.newContext({
@@ -45,6 +45,7 @@ export const test = base.extend({
 
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
+      await beforeStart?.(page);
       await page.goto(`${origin}/phone.html?api=${network.url}`);
       return { ...phoneOf(page), network };
     });

@@ -23,11 +23,19 @@ export function phoneOf(page) {
       await picker.getByRole('button').first().click();
       await expect(picker).toBeHidden();
     },
+    scrollTo: (shown) =>
+      page
+        .getByText(shown, { exact: true })
+        .filter({ visible: true })
+        .first()
+        .evaluate((element) => element.scrollIntoView()),
     sees: (shown) => expect(text(shown).first()).toBeVisible(),
     doesNotSee: (shown) => expect(text(shown)).toHaveCount(0),
     /** The app stores its cache a moment after drawing from it. */
     hasCached: (part) =>
       page.waitForFunction((it) => localStorage.getItem('naranhi.cache')?.includes(it), part),
+    /** As if it came back from the background, which makes it check its connection. */
+    resume: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
     /** As if the app were killed and opened again. */
     restart: () => page.reload(),
   };
