@@ -18,7 +18,7 @@ const CONTACT_PATTERNS = {
   landline: `${START}0(?:2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)`,
   nationwide: `${START}(?:1544|1566|1577|1588|1599|1644|1661|1688|1899)[ .-]\\d{4}(?![\\d만원])`,
   email: '[a-z0-9](?:@[a-z]{2}| ?@ ?[a-z-]+ ?\\. ?[a-z]| ?골뱅이)',
-  link: 'https?://|www\\.|[a-z][0-9-]{0,12}\\.(?:com|net|org|kr|me|io|ly|gl|app|link|shop|xyz)\\b',
+  link: 'https?://|www\\.|[a-z][0-9-]{0,12}\\.(?:(?:com|net|org|kr|io|ly|gl|app|link|shop|xyz)\\b|(?:me|co)/)',
   spelledLink: '(?:[a-z0-9]|네이버|지메일) ?닷컴|\\bdot com\\b',
   handle: `@${HANDLE}`,
   koreanMessenger: `${KOREAN_MESSENGER} ?(?:아이디|id)?[은는]?[ :=]{0,3}${HANDLE}`,
