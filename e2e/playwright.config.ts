@@ -11,6 +11,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'journeys' },
     { name: 'screenshots', testDir: 'screenshots', fullyParallel: true },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 600_000 },
   ],
   use: {
     actionTimeout: 20_000,
