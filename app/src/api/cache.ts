@@ -7,6 +7,8 @@ import { QueryClient } from '@tanstack/react-query';
  */
 export const MINE = 'mine';
 
+const GATHERING_TIME = SECOND / 4;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Always trying, and only once, is what lets a screen say what happened and offer Retry.
@@ -22,5 +24,25 @@ export const queryClient = new QueryClient({
 });
 
 export function refreshMine(): void {
-  void queryClient.invalidateQueries({ queryKey: [MINE] });
+  void fetchMineAgain();
+}
+
+function fetchMineAgain(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [MINE] });
+}
+
+let hasNews = false;
+let isCatchingUp = false;
+
+/** News comes in bursts. One refresh serves all that has gathered, and the next waits for it. */
+export async function refreshMineOnNews(): Promise<void> {
+  hasNews = true;
+  if (isCatchingUp) return;
+  isCatchingUp = true;
+  while (hasNews) {
+    await new Promise<void>((resume) => setTimeout(resume, GATHERING_TIME));
+    hasNews = false;
+    await fetchMineAgain();
+  }
+  isCatchingUp = false;
 }

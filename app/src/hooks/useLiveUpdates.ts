@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { refreshMine } from '../api/cache';
+import { refreshMine, refreshMineOnNews } from '../api/cache';
 import { keepSocketOpen } from '../api/socket';
 import { useResendOnConnect } from './useOutbox';
 import { useOnConnect, useServerEvent } from './useServerEvent';
@@ -14,8 +14,8 @@ export function useLiveUpdates(): void {
   useResendOnConnect();
 
   useServerEvent('message:new', receiveMessage);
-  useServerEvent('notification:new', refreshMine);
-  useServerEvent('deal:created', refreshMine);
-  useServerEvent('brokerage:stage', refreshMine);
-  useServerEvent('mine:changed', refreshMine);
+  useServerEvent('notification:new', refreshMineOnNews);
+  useServerEvent('deal:created', refreshMineOnNews);
+  useServerEvent('brokerage:stage', refreshMineOnNews);
+  useServerEvent('mine:changed', refreshMineOnNews);
 }
