@@ -10,14 +10,6 @@ export const POST_LISTS = 'posts';
 type PostList = InfiniteData<Page<Post>>;
 const ALL_LISTS = { queryKey: [POST_LISTS] };
 
-export function findListedPost(id: string): Post | undefined {
-  return queryClient
-    .getQueriesData<PostList>(ALL_LISTS)
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((post) => post.id === id);
-}
-
 /** Updates a post wherever it is listed, or with null takes it out, and moves no other. */
 export function replaceListedPost(id: string, post: Post | null): void {
   const replaceIn = (page: Page<Post>): Page<Post> => ({

@@ -1,7 +1,8 @@
 import type { Deal } from '@naranhi/domain/deals/deal';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE } from '../api/cache';
+import { MINE, queryClient } from '../api/cache';
+import { findListed } from '../api/lists';
 import {
   cancelDeal,
   completeDeal,
@@ -12,16 +13,31 @@ import {
 import { useChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
+export const MY_DEALS: QueryKey = [MINE, 'deals'];
+
+const keyOf = (id: string): QueryKey => [MINE, 'deal', id];
+
+/** A listed deal shows at once, so that its chat does not wait for it. It is fetched all the same. */
 export function useDeal(id: string): UseQueryResult<Deal> {
-  return useQuery({ queryKey: [MINE, 'deal', id], queryFn: () => fetchDeal(id) });
+  return useQuery({
+    queryKey: keyOf(id),
+    queryFn: () => fetchDeal(id),
+    initialData: () => findListed<Deal>(MY_DEALS, id),
+    staleTime: 0,
+  });
 }
 
 export function useMyDeals(): Pages<Deal> {
-  return usePages([MINE, 'deals'], fetchMyDeals);
+  return usePages(MY_DEALS, fetchMyDeals);
 }
 
+/** Caches the new deal, for the deal room that opens next. */
 export function useSelectOffer(): typeof selectOffer {
-  return useChange(selectOffer);
+  return useChange(async (offerId) => {
+    const deal = await selectOffer(offerId);
+    queryClient.setQueryData(keyOf(deal.id), deal);
+    return deal;
+  });
 }
 
 export function useCompleteDeal(): typeof completeDeal {

@@ -5,7 +5,8 @@ import { type QueryKey, useMutation, useQuery, type UseQueryResult } from '@tans
 
 import { MINE, queryClient } from '../api/cache';
 import { isRefusal } from '../api/failures';
-import { findListedPost, POST_LISTS, refreshPostLists, replaceListedPost } from '../api/postLists';
+import { findListed } from '../api/lists';
+import { POST_LISTS, refreshPostLists, replaceListedPost } from '../api/postLists';
 import { useWords } from '../i18n/words';
 import {
   deleteWriting,
@@ -52,7 +53,7 @@ export function useMyPosts(): Pages<Post> {
 
 /** A post opened from a list shows at once, offline too. */
 export function usePost(id: string): UseQueryResult<Post> {
-  return useQuery({ ...postQuery(id), initialData: () => findListedPost(id) });
+  return useQuery({ ...postQuery(id), initialData: () => findListed<Post>([POST_LISTS], id) });
 }
 
 /** Shows a tap at once. Taps reach the server in order, and one that fails is taken back. */

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { MINE, queryClient } from '../api/cache';
+import { queryClient } from '../api/cache';
 import {
   fetchMessagesAfter,
   fetchMessagesBefore,
@@ -12,6 +12,7 @@ import {
   markChatRead,
 } from '../services/chat.service';
 import { forgetUnsent } from '../stores/unsent.store';
+import { MY_DEALS } from './useDeals';
 import { useIsInForeground } from './useIsInForeground';
 import { useOnConnect } from './useServerEvent';
 
@@ -39,7 +40,7 @@ export function receiveMessage(message: Message): void {
 }
 
 function refreshUnreadCounts(): void {
-  void queryClient.invalidateQueries({ queryKey: [MINE, 'deals'] });
+  void queryClient.invalidateQueries({ queryKey: MY_DEALS });
 }
 
 async function catchUp(chatId: string, signal: AbortSignal): Promise<Message[]> {
