@@ -1,7 +1,7 @@
 import { bestFirst, type Sort, sortOffers } from '@naranhi/domain/comparing/sorting';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 interface SteadyOrder {
   rows: Offer[];
@@ -31,10 +31,10 @@ export function useSteadyOrder(
     return [...new Map([...sorted, ...offers].map((offer) => [offer.id, offer])).values()];
   }, [request, offers, whenSorted, sort]);
 
-  function sortBy(next: Sort): void {
+  const sortBy = useCallback((next: Sort) => {
     setSort(next);
     setHeld(null);
-  }
+  }, []);
 
   return { rows, arrivalCount: rows.length - whenSorted.length, sort, sortBy };
 }

@@ -1,6 +1,6 @@
 import { getRegExp } from 'korean-regexp';
 
-import { DISTRICT_NAMES } from './districts';
+import { DISTRICT_NAMES, DISTRICTS } from './districts';
 import type { Place } from './gazetteer';
 
 const MAX_RESULTS = 30;
@@ -42,12 +42,14 @@ function isNamedBy(name: string): (place: Place) => boolean {
 
 function isDescribedBy(word: string): (place: Place) => boolean {
   const inName = patternOf(simplifyName(word));
-  const lowerCase = word.toLowerCase();
+  const districts = DISTRICTS.filter((district) =>
+    DISTRICT_NAMES[district].toLowerCase().startsWith(word.toLowerCase()),
+  );
   return (place) =>
     inName.test(place.searchKey) ||
     place.address.includes(word) ||
     place.dong?.startsWith(word) ||
-    DISTRICT_NAMES[place.district].toLowerCase().startsWith(lowerCase);
+    districts.includes(place.district);
 }
 
 /**
@@ -58,11 +60,15 @@ export function searchPlaces(places: Place[], query: string): Place[] {
   const name = simplifyName(query).replace(UNFINISHED_APARTMENT, '$1');
   if (name === '') return [];
 
-  const found = new Set(places.filter(isNamedBy(name)).slice(0, MAX_RESULTS));
   const words = query.normalize('NFC').split(/\s+/).filter(simplifyName).map(isDescribedBy);
-  for (const place of places) {
-    if (found.size === MAX_RESULTS) break;
-    if (words.every((describes) => describes(place))) found.add(place);
+  const holdsAllWords = (place: Place): boolean => words.every((describes) => describes(place));
+
+  const found = new Set<Place>();
+  for (const matches of [isNamedBy(name), holdsAllWords]) {
+    for (const place of places) {
+      if (found.size === MAX_RESULTS) break;
+      if (matches(place)) found.add(place);
+    }
   }
   return [...found];
 }

@@ -22,20 +22,20 @@ interface SummaryProps {
   offer: Offer;
   now: Instant;
   isNew: boolean;
+  hasTick: boolean;
+  onOpen(id: string): void;
 }
 
 interface Props extends SummaryProps {
-  hasTick: boolean;
   isTicked: boolean;
   canTick: boolean;
   onTick(id: string): void;
-  onOpen(id: string): void;
 }
 
 /** A row of the offer list. Memoised, so that a tick redraws one row and not hundreds. */
 export const OfferCard = memo(function OfferCard(props: Props): ReactElement {
-  const { hasTick, isTicked, canTick, onTick, onOpen, ...summary } = props;
-  const { offer } = summary;
+  const { isTicked, canTick, onTick, ...summary } = props;
+  const { offer, hasTick } = summary;
   const { t, alias } = useWords();
   return (
     <Card style={[styles.card, isTicked && styles.ticked]}>
@@ -51,22 +51,18 @@ export const OfferCard = memo(function OfferCard(props: Props): ReactElement {
           <Tick isOn={isTicked} />
         </Touchable>
       )}
-      <Touchable
-        onPress={() => onOpen(offer.id)}
-        style={[styles.body, hasTick && styles.besideTick]}
-      >
-        <Summary {...summary} />
-      </Touchable>
+      <Summary {...summary} />
     </Card>
   );
 });
 
-const Summary = memo(function Summary({ request, offer, now, isNew }: SummaryProps): ReactElement {
+const Summary = memo(function Summary(props: SummaryProps): ReactElement {
+  const { request, offer, now, isNew, hasTick, onOpen } = props;
   const words = useWords();
   const { price, qualifier, detail, tags } = summariseOffer(request, offer, words);
   const status = offerStatusAt(offer, request, now);
   return (
-    <>
+    <Touchable onPress={() => onOpen(offer.id)} style={[styles.body, hasTick && styles.besideTick]}>
       <Row spread style={styles.heading}>
         <SenderAlias offer={offer} step="cardTitle" />
         {status !== 'sent' && <OfferStatusBadge status={status} />}
@@ -96,7 +92,7 @@ const Summary = memo(function Summary({ request, offer, now, isNew }: SummaryPro
           {offer.message}
         </Text>
       )}
-    </>
+    </Touchable>
   );
 });
 

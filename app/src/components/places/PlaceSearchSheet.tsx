@@ -1,7 +1,7 @@
 import { groupDigits } from '@naranhi/domain/common/money';
 import type { Place } from '@naranhi/domain/places/gazetteer';
 import { searchPlaces } from '@naranhi/domain/places/search';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { gazetteer } from '../../config/seoul';
@@ -22,6 +22,9 @@ const ICONS: Record<Place['kind'], IconName> = {
   complex: 'home-city-outline',
 };
 
+/** Enough to fill the space above the keyboard. Every keystroke redraws them. */
+const SHOWN_AT_FIRST = 8;
+
 interface Props {
   title: string;
   onPick(place: Place): void;
@@ -30,12 +33,27 @@ interface Props {
   onClose(): void;
 }
 
-export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props): ReactElement {
+export function PlaceSearchSheet({ title, ...props }: Props): ReactElement {
+  return (
+    <Sheet isTall title={title} onClose={props.onClose}>
+      <PlaceSearch {...props} />
+    </Sheet>
+  );
+}
+
+/** Holds what is typed, so that a keystroke does not redraw the sheet around it. */
+function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): ReactElement {
   const words = useWords();
   const { t } = words;
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const [query, setQuery] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
   const found = useMemo(() => searchPlaces(gazetteer.places, query), [query]);
+  const shown = showsAll ? found : found.slice(0, SHOWN_AT_FIRST);
+
+  function search(typed: string): void {
+    setQuery(typed.trim());
+    setShowsAll(false);
+  }
 
   function closeAfter(choose: () => void): void {
     choose();
@@ -44,7 +62,7 @@ export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props)
   }
 
   return (
-    <Sheet isTall title={title} onClose={onClose}>
+    <>
       <Input
         autoFocus
         autoCorrect={false}
@@ -54,7 +72,7 @@ export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props)
         placeholder={t('places.searchPlaceholder')}
         returnKeyType="search"
         maxLength={60}
-        onChangeText={setTyped}
+        onChangeText={search}
       />
       {found.length === 0 ? (
         <Text aria-live="polite" color="secondary">
@@ -62,7 +80,7 @@ export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props)
         </Text>
       ) : (
         <View>
-          {found.map((place, index) => (
+          {shown.map((place, index) => (
             <MenuRow
               key={index}
               icon={ICONS[place.kind]}
@@ -70,6 +88,14 @@ export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props)
               onPress={() => closeAfter(() => onPick(place))}
             />
           ))}
+          {shown.length < found.length && (
+            <Button
+              look="plain"
+              size="pill"
+              label={t('common.more')}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
         </View>
       )}
       {onNotListed && query !== '' && (
@@ -82,7 +108,7 @@ export function PlaceSearchSheet({ title, onPick, onNotListed, onClose }: Props)
         />
       )}
       {gazetteer.isSample && <Notice>{t('places.sampleNotice')}</Notice>}
-    </Sheet>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
+import type { Instant } from '@naranhi/domain/common/time';
 import type { Post } from '@naranhi/domain/community/post';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { PostCard } from '../../components/community/PostCard';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -31,14 +32,7 @@ export function PostList({ posts, list, header }: Props): ReactElement {
     <PagedList
       pages={posts}
       header={header}
-      renderItem={(post) => (
-        <PostCard
-          post={post}
-          now={now}
-          likeButton={<LikeButton post={post} />}
-          onPress={() => navigation.navigate('Post', { id: post.id })}
-        />
-      )}
+      renderItem={(post) => <PostRow post={post} now={now} />}
       empty={
         <EmptyState
           icon={EMPTY_ICONS[list]}
@@ -53,3 +47,16 @@ export function PostList({ posts, list, header }: Props): ReactElement {
     />
   );
 }
+
+/** Memoised, so that a like redraws one post and not the whole feed. */
+const PostRow = memo(function PostRow({ post, now }: { post: Post; now: Instant }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <PostCard
+      post={post}
+      now={now}
+      likeButton={<LikeButton post={post} />}
+      onPress={() => navigation.navigate('Post', { id: post.id })}
+    />
+  );
+});

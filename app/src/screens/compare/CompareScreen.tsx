@@ -3,7 +3,7 @@ import { rentTies } from '@naranhi/domain/comparing/rentTies';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import { isApartment } from '@naranhi/domain/requests/request';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DepositRate } from '../../components/compare/DepositRate';
@@ -76,7 +76,10 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   const [selectingId, setSelectingId] = useState<string | null>(null);
   const selecting = offers.find(({ id }) => id === selectingId);
 
-  const allRows = comparisonOf(request, offers, words, ratePct);
+  const allRows = useMemo(
+    () => comparisonOf(request, offers, words, ratePct),
+    [request, offers, words, ratePct],
+  );
   const rows = differencesOnly ? allRows.filter(differs) : allRows;
 
   function select({ id, status }: Offer): void {

@@ -3,48 +3,48 @@ import { COMPARED } from '@naranhi/domain/comparing/ranking';
 import { bestFirst } from '@naranhi/domain/comparing/sorting';
 import type { Offer, ReceivedOffer } from '@naranhi/domain/offers/offer';
 import { statusAt } from '@naranhi/domain/requests/lifeCycle';
-import { isApartment, type OwnRequest } from '@naranhi/domain/requests/request';
+import type { OwnRequest } from '@naranhi/domain/requests/request';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { NoOffers } from '../../components/compare/NoOffers';
 import { OfferCard } from '../../components/compare/OfferCard';
-import { SortChips } from '../../components/compare/SortChips';
-import { RequestHero } from '../../components/requests/RequestHero';
 import { useContentStyle } from '../../components/ui/Body';
 import { Button } from '../../components/ui/Button';
-import { Row, Stack } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
+import { Stack } from '../../components/ui/Stack';
 import { useBusyPress } from '../../hooks/useBusyPress';
 import { useNewOfferMarks } from '../../hooks/useReceivedOffers';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
+import { useTicks } from '../../hooks/useTicks';
 import { useWords } from '../../i18n/words';
 import { radius, shadows } from '../../theme/shape';
-import { MatchesLink } from '../matches/MatchesLink';
+import { OfferListHeader } from './OfferListHeader';
+import { RequestActions } from './RequestActions';
 
 /** The screens' worth of rows that stay drawn. With the usual 21, sorting redraws too many. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
+const ROWS_ON_A_SCREEN = 5;
 
 interface Props {
   request: OwnRequest;
   offers: ReceivedOffer[];
   isFromCache: boolean;
   now: Instant;
-  tickedIds: string[];
-  onTick(id: string): void;
   onShowTerms(): void;
   onRefresh(): Promise<unknown>;
+  onCloseRequest(): void;
 }
 
-/** A request's summary and all its offers, as one scrolling list. */
+/** A request's summary and all its offers, as one scrolling list over the bar that acts on them. */
 export function OfferList(props: Props): ReactElement {
-  const { request, offers, now, tickedIds } = props;
+  const { request, offers, now } = props;
   const { t } = useWords();
   const navigation = useNavigation();
   const list = useRef<FlatList<Offer>>(null);
   const newIds = useNewOfferMarks(request.id, offers);
   const { rows, arrivalCount, sort, sortBy } = useSteadyOrder(request, offers, props.isFromCache);
+  const { tickedIds, toggleTick } = useTicks(offers);
   const refresh = useBusyPress(() => props.onRefresh().then(() => sortBy(sort)));
   const open = useCallback(
     (id: string) => navigation.navigate('OfferDetail', { id }),
@@ -57,61 +57,63 @@ export function OfferList(props: Props): ReactElement {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const header = (
-    <Stack gap={16}>
-      <RequestHero request={request} now={now} onShowTerms={props.onShowTerms} />
-      {isOpen && isApartment(request) && <MatchesLink request={request} />}
-      {rows.length > 0 && (
-        <Stack gap={2}>
-          <Row spread wrap>
-            <Text role="heading" step="section">
-              {t('market.offers', { count: request.offerCount })}
-            </Text>
-            {isOpen && <Text step="caption">{t('requestDetail.tickHint', COMPARED)}</Text>}
-          </Row>
-          <SortChips request={request} sort={sort} onChange={sortBy} />
-        </Stack>
-      )}
-    </Stack>
-  );
-
   return (
-    <Stack grow gap={0}>
-      <FlatList
-        ref={list}
-        data={rows}
-        keyExtractor={(offer) => offer.id}
-        renderItem={({ item: offer }) => (
-          <OfferCard
-            request={request}
-            offer={offer}
-            now={now}
-            isNew={newIds.has(offer.id)}
-            hasTick={isOpen}
-            isTicked={isOpen && tickedIds.includes(offer.id)}
-            canTick={offer.status === 'sent' && tickedIds.length < COMPARED.max}
-            onTick={props.onTick}
-            onOpen={open}
-          />
+    <>
+      <Stack grow gap={0}>
+        <FlatList
+          ref={list}
+          data={rows}
+          // Keyed by place, so that a sort refills the rows that are drawn and builds no new ones.
+          keyExtractor={(_offer, place) => String(place)}
+          renderItem={({ item: offer }) => (
+            <OfferCard
+              request={request}
+              offer={offer}
+              now={now}
+              isNew={newIds.has(offer.id)}
+              hasTick={isOpen}
+              isTicked={isOpen && tickedIds.includes(offer.id)}
+              canTick={offer.status === 'sent' && tickedIds.length < COMPARED.max}
+              onTick={toggleTick}
+              onOpen={open}
+            />
+          )}
+          ListHeaderComponent={
+            <OfferListHeader
+              request={request}
+              now={now}
+              hasOffers={rows.length > 0}
+              sort={sort}
+              onSort={sortBy}
+              onShowTerms={props.onShowTerms}
+            />
+          }
+          ListEmptyComponent={<NoOffers isOpen={isOpen} />}
+          initialNumToRender={ROWS_ON_A_SCREEN}
+          windowSize={WINDOW_SIZE}
+          refreshing={refresh.isBusy}
+          onRefresh={refresh.press}
+          contentContainerStyle={[useContentStyle(12), styles.roomForArrivals]}
+        />
+        {isOpen && arrivalCount > 0 && (
+          <View aria-live="polite" style={styles.arrivals}>
+            <Button
+              size="small"
+              icon="bell-ring-outline"
+              label={t('requestDetail.showArrivals', { count: arrivalCount })}
+              onPress={showArrivals}
+            />
+          </View>
         )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<NoOffers isOpen={isOpen} />}
-        windowSize={WINDOW_SIZE}
-        refreshing={refresh.isBusy}
-        onRefresh={refresh.press}
-        contentContainerStyle={[useContentStyle(12), styles.roomForArrivals]}
+      </Stack>
+      <RequestActions
+        request={request}
+        offers={offers}
+        tickedIds={tickedIds}
+        now={now}
+        onCloseRequest={props.onCloseRequest}
       />
-      {isOpen && arrivalCount > 0 && (
-        <View aria-live="polite" style={styles.arrivals}>
-          <Button
-            size="small"
-            icon="bell-ring-outline"
-            label={t('requestDetail.showArrivals', { count: arrivalCount })}
-            onPress={showArrivals}
-          />
-        </View>
-      )}
-    </Stack>
+    </>
   );
 }
 

@@ -8,15 +8,14 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
+import { usePrefetchMatchCount } from '../../hooks/useMatches';
 import { useNow } from '../../hooks/useNow';
 import { useReceivedOffers } from '../../hooks/useReceivedOffers';
 import { useCloseRequest, useOwnRequest } from '../../hooks/useRequests';
-import { useTicks } from '../../hooks/useTicks';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { both } from '../../utils/loading';
 import { OfferList } from './OfferList';
-import { RequestActions } from './RequestActions';
 import { RequestMenu } from './RequestMenu';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
@@ -26,8 +25,8 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const ownRequest = useOwnRequest(id);
   const received = useReceivedOffers(id);
   const query = both(ownRequest, received);
+  usePrefetchMatchCount(id);
   const closeRequest = useCloseRequest();
-  const { tickedIds, toggleTick } = useTicks(received.data ?? []);
   const [overlay, setOverlay] = useState<'terms' | 'menu' | 'closing' | null>(null);
   const dismiss = (): void => setOverlay(null);
   const askToClose = (): void => setOverlay('closing');
@@ -56,16 +55,8 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
               offers={offers}
               isFromCache={!received.isFetchedAfterMount}
               now={now}
-              tickedIds={tickedIds}
-              onTick={toggleTick}
               onShowTerms={() => setOverlay('terms')}
               onRefresh={query.refetch}
-            />
-            <RequestActions
-              request={request}
-              offers={offers}
-              tickedIds={tickedIds}
-              now={now}
               onCloseRequest={askToClose}
             />
             {overlay === 'terms' && (

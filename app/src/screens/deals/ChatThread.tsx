@@ -1,5 +1,5 @@
 import type { Message } from '@naranhi/domain/chat/message';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MessageRow } from '../../components/chat/MessageRow';
@@ -15,21 +15,19 @@ import { useThread } from '../../hooks/useThread';
 import { useWords } from '../../i18n/words';
 import { GUTTER } from '../../theme/shape';
 
+/** The screens' worth of messages that stay drawn. A new message moves every one of them. */
+const WINDOW_SIZE = 5;
+
 /** An inverted list: its header is at the bottom of the screen, and its end at the top. */
 export function ChatThread({ chatId }: { chatId: string }): ReactElement {
   const { t } = useWords();
   const userId = useUserId();
   const isOnline = useIsOnline();
   const { messages, loadEarlier } = useThread(chatId);
-  const outbox = useOutbox(chatId);
   const earlier = useBusyPress(() => isOnline && loadEarlier?.());
   const newestFirst = useMemo(() => [...(messages.data ?? [])].reverse(), [messages.data]);
   const list = useRef<FlatList<Message>>(null);
-
-  const justWritten = outbox.waiting.at(-1)?.clientId;
-  useEffect(() => {
-    if (justWritten) list.current?.scrollToOffset({ offset: 0 });
-  }, [justWritten]);
+  const showNewest = useCallback(() => list.current?.scrollToOffset({ offset: 0 }), []);
 
   function top(): ReactElement | null {
     if (!messages.data) return <NotLoaded query={messages} />;
@@ -64,14 +62,25 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
       )}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.unsent}
-      ListHeaderComponent={<UnsentRows outbox={outbox} />}
+      ListHeaderComponent={<Unsent chatId={chatId} onWritten={showNewest} />}
       ListFooterComponent={top()}
       onEndReached={earlier.press}
+      windowSize={WINDOW_SIZE}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
     />
   );
+}
+
+/** Follows the outbox by itself, so that a message on its way does not redraw the thread. */
+function Unsent({ chatId, onWritten }: { chatId: string; onWritten(): void }): ReactElement {
+  const outbox = useOutbox(chatId);
+  const justWritten = outbox.waiting.at(-1)?.clientId;
+  useEffect(() => {
+    if (justWritten) onWritten();
+  }, [justWritten, onWritten]);
+  return <UnsentRows outbox={outbox} />;
 }
 
 function Gap(): ReactElement {

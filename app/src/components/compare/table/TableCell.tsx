@@ -1,7 +1,7 @@
 import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
 import { MOVING_SERVICES, type Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWords, type Words } from '../../../i18n/words';
@@ -22,7 +22,12 @@ interface Props {
   onExplain(offer: Offer): void;
 }
 
-export function TableCell({ request, row, cell, onExplain }: Props): ReactElement {
+export const TableCell = memo(function TableCell({
+  request,
+  row,
+  cell,
+  onExplain,
+}: Props): ReactElement {
   const words = useWords();
   const { offer, fact, distanceKrw } = cell;
   const isService = MOVING_SERVICES.some((service) => service === row.name);
@@ -82,7 +87,7 @@ export function TableCell({ request, row, cell, onExplain }: Props): ReactElemen
       {content}
     </View>
   );
-}
+});
 
 /** A word for the best value, or else the distance from it. */
 function describeStanding(
