@@ -154,3 +154,19 @@ test('a second account on the phone finds nothing of the first', async ({ market
   const stored = await phone.page.evaluate(() => JSON.stringify(localStorage));
   expect(stored).not.toMatch(new RegExp(`Galaxy S26|${CONDITIONS}|${owner.displayName}`));
 });
+
+test('a deletion whose reply is lost still clears the phone', async ({ market, openPhone }) => {
+  const phone = await openPhone((await requestWithOffers(market)).owner);
+  await phone.hasCached('Galaxy S26');
+  await phone.tap('Profile', 'tab');
+  await phone.tap('Delete account');
+  await phone.tap('Delete my account');
+  await phone.page.route('**/me', (call) => call.fetch().then(() => call.abort()));
+
+  await phone.tap('Delete for good');
+
+  await phone.sees('Sign in or sign up with a one-time code.');
+  await expect
+    .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Galaxy S26');
+});

@@ -4,8 +4,8 @@ import { profileApi } from '@naranhi/domain/profile/api';
 import type { Activity, NamesInput } from '@naranhi/domain/profile/profile';
 
 import { call } from '../api/client';
-import { isRefusal } from '../api/failures';
-import { signOut } from './session.service';
+import { isRefusal, Unreachable } from '../api/failures';
+import { clearPersonalData, signOut } from './session.service';
 
 export function fetchActivity(): Promise<Activity> {
   return call(profileApi.activity);
@@ -26,6 +26,8 @@ export async function deleteAccount(): Promise<void> {
   } catch (failure) {
     // An earlier try may have worked and lost its reply, so the phone is cleared all the same.
     if (isRefusal(failure, 'signed_out')) await signOut();
+    // So may this one. The session stays, so that the user can try again.
+    if (failure instanceof Unreachable) await clearPersonalData();
     throw failure;
   }
   await signOut();

@@ -27,9 +27,13 @@ export async function restoreSession(): Promise<void> {
 /** An expired session leaves the cache and drafts in place, for the same account to come back to. */
 async function handPhoneTo(ownerId: string | null): Promise<void> {
   if (usePhoneStore.getState().dataOwnerId === ownerId) return;
+  await clearPersonalData();
+  usePhoneStore.setState({ dataOwnerId: ownerId });
+}
+
+export async function clearPersonalData(): Promise<void> {
   clearPersonalStores();
   await Promise.all([clearCache(), device().notifications.clear()]);
-  usePhoneStore.setState({ dataOwnerId: ownerId });
 }
 
 export function sendCode(
