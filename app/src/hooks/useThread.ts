@@ -15,6 +15,7 @@ import { forgetUnsent } from '../stores/unsent.store';
 import { MY_DEALS } from './useDeals';
 import { useIsInForeground } from './useIsInForeground';
 import { useOnConnect } from './useServerEvent';
+import { useUserId } from './useSession';
 
 function keyOf(chatId: string): string[] {
   return ['chat', chatId];
@@ -63,7 +64,10 @@ export function useThread(chatId: string): Thread {
     staleTime: 0,
   });
   const firstSeq = messages.data?.[0]?.seq ?? 1;
-  const lastSeq = messages.data?.at(-1)?.seq;
+  const userId = useUserId();
+  const last = messages.data?.at(-1);
+  // Sending a message marks the thread as read up to there.
+  const seqToMark = last?.senderId === userId ? undefined : last?.seq;
   const isFocused = useIsFocused();
   const isBeingRead = useIsInForeground() && isFocused;
 
@@ -77,8 +81,10 @@ export function useThread(chatId: string): Thread {
 
   useEffect(() => {
     // If this fails, the deal keeps its unread count until the thread is next read.
-    if (isBeingRead && lastSeq) markChatRead(chatId, lastSeq).then(refreshUnreadCounts, () => {});
-  }, [chatId, lastSeq, isBeingRead]);
+    if (isBeingRead && seqToMark) {
+      markChatRead(chatId, seqToMark).then(refreshUnreadCounts, () => {});
+    }
+  }, [chatId, seqToMark, isBeingRead]);
 
   const loadEarlier = async (): Promise<Message[]> =>
     addToThread(chatId, await fetchMessagesBefore(chatId, firstSeq));

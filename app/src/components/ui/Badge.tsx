@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone, tones } from '../../theme/colors';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A status or a fact. Put it in a `Row`, so that it keeps to its own width. */
-export function Badge({ label, tone = 'plain', icon }: Props): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'plain', icon }: Props): ReactElement {
   const { fill, ink } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'plain', icon }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;

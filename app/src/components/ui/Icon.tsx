@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Color, colors, type Tone, tones } from '../../theme/colors';
@@ -17,9 +17,13 @@ interface IconProps {
 }
 
 /** Decoration only: screen readers skip it, so its meaning must be in a text or a label. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'primary',
+}: IconProps): ReactElement {
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 interface IconDiscProps {
   name: IconName;
@@ -29,7 +33,12 @@ interface IconDiscProps {
   tile?: boolean;
 }
 
-export function IconDisc({ name, size = 40, tone = 'soft', tile }: IconDiscProps): ReactElement {
+export const IconDisc = memo(function IconDisc({
+  name,
+  size = 40,
+  tone = 'soft',
+  tile,
+}: IconDiscProps): ReactElement {
   const { fill, ink } = tones[tone];
   const shape = { width: size, height: size, borderRadius: tile ? size / 4 : radius.pill };
   return (
@@ -37,7 +46,7 @@ export function IconDisc({ name, size = 40, tone = 'soft', tile }: IconDiscProps
       <Icon name={name} size={size / 2} color={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center' },

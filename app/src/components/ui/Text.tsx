@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Color, colors } from '../../theme/colors';
@@ -12,7 +12,15 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({ step = 'body', color, align, grow, style, ...props }: Props): ReactElement {
+/** Memoised, as icons and badges are: a redraw leaves most of them as they were. */
+export const Text = memo(function Text({
+  step = 'body',
+  color,
+  align,
+  grow,
+  style,
+  ...props
+}: Props): ReactElement {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -27,7 +35,7 @@ export function Text({ step = 'body', color, align, grow, style, ...props }: Pro
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
