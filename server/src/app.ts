@@ -19,7 +19,8 @@ export function createApp(deps: Dependencies, trustedProxies = 0): Express {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(express.json({ limit: '64kb' }));
+  // Many clients write null for a field that they leave out.
+  app.use(express.json({ limit: '64kb', reviver: (_key, value) => value ?? undefined }));
 
   for (const { endpoint, serve } of ROUTES) {
     app[endpoint.method](endpoint.path, (request, response) => serve(deps, request, response));

@@ -36,6 +36,14 @@ describe.each(Object.keys(chatEvents))('the event %s', (name) => {
     },
   );
 
+  test('is refused with a deeply nested payload', async () => {
+    const socket = await connect(await market.person('consumer'));
+
+    const answer = await emitJson(socket, name, `{"chatId":${DEEP}}`);
+
+    expect(answer).toMatchObject({ error: { code: 'invalid_input' } });
+  });
+
   test('is refused without a payload', async () => {
     const socket = await connect(await market.person('consumer'));
 

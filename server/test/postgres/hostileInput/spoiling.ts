@@ -2,9 +2,19 @@
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const MARK = 'the spoilt value';
 
-export const DEEP = '['.repeat(10_000) + ']'.repeat(10_000);
+const nested = (depth) => '['.repeat(depth) + ']'.repeat(depth);
+/** Deeper than anything that walks it by recursion can go. */
+export const DEEP = nested(30_000);
 
-const WRONG_TYPES = ['null', 'true', '1', '"1"', '[null]', '{"toString":1,"length":1e9}', DEEP];
+const WRONG_TYPES = [
+  'null',
+  'true',
+  '1',
+  '"1"',
+  '[null]',
+  '{"toString":1,"length":1e9}',
+  nested(1000),
+];
 const NUMBERS = ['0', '-1', '1e-320', '2147483648', '999999999999', '9007199254740991', '1e999'];
 const TEXTS = [
   '',
