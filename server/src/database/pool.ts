@@ -2,12 +2,14 @@ import { SECOND } from '@naranhi/domain/common/time';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { instantFrom } from './timestamps';
+
 const types = new pg.TypeOverrides();
 // Won amounts and counts are bigint, and all far below the largest exact number.
 types.setTypeParser(pg.types.builtins.INT8, Number);
 // As a Date, a calendar day would shift with the machine's time zone.
 types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instantFrom);
 
 export function createPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
