@@ -117,6 +117,6 @@ export function editRequest(
   });
 }
 
-export async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
+async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
   return allowances(await settings.read())[tierAt(owner.plusUntil, now)];
 }

@@ -1,11 +1,11 @@
 // These make the benchmark's reads of a small seeded market, and count the statements.
-import { READS } from '@naranhi/bench/scenarios/all';
-import { seed } from '@naranhi/bench/seeding';
-import { MOST_STATEMENTS, startCounting } from '@naranhi/bench/statementCounter';
 import { createThrowawayDatabase } from '@naranhi/dev/localDatabase';
 import { MINUTE } from '@naranhi/domain/common/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { READS } from '../../../bench/src/scenarios/all';
+import { seed } from '../../../bench/src/seeding';
+import { MOST_STATEMENTS, startCounting } from '../../../bench/src/statementCounter';
 import { ROUTES } from '../../src/routes';
 
 let throwaway, counter;
