@@ -14,7 +14,7 @@ export const mobileNumber = z
   .overwrite((typed) => withoutSeparators(typed).replace(/^(?:\+?820?|0)(?=10)/, '+82'))
   .refine((number) => /^\+8210\d{8}$/.test(number), refusedAs('not_a_mobile_number'));
 
-export const emailAddress = z
+const emailAddress = z
   .string()
   .max(254, { abort: true })
   .normalize('NFKC')

@@ -26,7 +26,7 @@ export const REFUSALS = {
 };
 
 export type RefusalCode = keyof typeof REFUSALS;
-export type Values = Record<string, string | number>;
+type Values = Record<string, string | number>;
 
 export interface Reason {
   code: RefusalCode;

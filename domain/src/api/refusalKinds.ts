@@ -1,4 +1,4 @@
-export interface RefusalEntry {
+interface RefusalEntry {
   status: number;
   /** In English. `{{name}}` stands for one of the refusal's values. */
   message: string;

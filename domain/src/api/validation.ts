@@ -20,6 +20,7 @@ export function refuseWhen<Fields>(
   return z.refine<Fields>((fields) => !isBroken(fields), {
     ...refusedAs(code),
     path: [field],
+    // Not when the object itself, or one inside it, has the wrong shape: the rule could not read it.
     when: ({ issues }) =>
       issues.every(
         (issue) =>

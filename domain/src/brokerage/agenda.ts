@@ -75,9 +75,6 @@ const END_OF_QUEUE = '2999-12-31T00:00:00.000Z';
 
 /** Orders the queue by nearest deadline. An unclaimed case is due from when it began to wait. */
 export function placeInQueue(dueOn: Day | null, waitingSince: Instant | null): Instant {
-  const places = [dueOn && seoulMoment(dueOn, '00:00'), waitingSince];
-  return places.reduce<Instant>(
-    (earliest, place) => (place && place < earliest ? place : earliest),
-    END_OF_QUEUE,
-  );
+  const dueAt = dueOn ? seoulMoment(dueOn, '00:00') : END_OF_QUEUE;
+  return waitingSince && waitingSince < dueAt ? waitingSince : dueAt;
 }

@@ -5,6 +5,7 @@ export type Instant = string;
 /** A day on Seoul's calendar, `YYYY-MM-DD`. Two of them compare with `<`. */
 export type Day = string;
 
+// Years stay in the 2000s, so that adding to one never takes it past four digits.
 export const instant = z.iso.datetime({ precision: 3 }).regex(/^2/);
 export const day = z.iso.date().regex(/^2/);
 

@@ -1,6 +1,6 @@
 import { EOK, MAN } from './money';
 
-export type TypedWon = number | 'ambiguous_amount' | 'unreadable_amount';
+type TypedWon = number | 'ambiguous_amount' | 'unreadable_amount';
 
 const NUMBER = '\\d+(?:\\.\\d+)?';
 const AMOUNT = /^₩?(?:([^억만원]+)억)?(?:([^억만원]*)만)?([^억만원.]*)(원)?$/;

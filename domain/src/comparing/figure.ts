@@ -5,7 +5,7 @@ export interface Figure<Name extends FigureName = FigureName> {
   parts: Part[];
 }
 
-export type FigureName = DecidingName | 'contractTotal' | 'commission';
+type FigureName = DecidingName | 'contractTotal' | 'commission';
 
 /** The figures that say which offer is really the best. */
 export type DecidingName =

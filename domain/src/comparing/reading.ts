@@ -6,7 +6,7 @@ import { totalOverContract } from './phoneCost';
 import { bestPriceFor, isEstimate, isStanding, orderBy } from './ranking';
 
 /** What a comparison comes to, as the facts of one sentence. */
-export interface Reading {
+interface Reading {
   /**
    * - `ahead`: the best offer beats the next one.
    * - `overtakes`: it beats another that looks better at first sight.

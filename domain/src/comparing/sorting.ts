@@ -4,7 +4,7 @@ import { feeOn } from './apartmentCost';
 import { honestFigure } from './honestFigure';
 import { bestPriceFor, type Direction, orderBy } from './ranking';
 
-export type SortKey = 'price' | 'commission' | 'date';
+type SortKey = 'price' | 'commission' | 'date';
 
 export interface Sort {
   by: SortKey;

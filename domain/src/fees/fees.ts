@@ -49,7 +49,7 @@ export function legalMaximum(transaction: Transaction): LegalMaximum {
   const { rateBp, ceilingKrw = Infinity } = brackets.reduce((reached, next) =>
     amountKrw >= next.from ? next : reached,
   );
-  const feeKrw = Math.min(partOf(amountKrw, rateBp), ceilingKrw);
+  const feeKrw = Math.min(basisPointsOf(amountKrw, rateBp), ceilingKrw);
   return { amountKrw, ratePct: rateBp / 100, feeKrw };
 }
 
@@ -87,9 +87,9 @@ export function vatOn(feeKrw: number): number {
 
 /** For a percentage with at most two decimal places. */
 export function percentOf(amountKrw: number, percent: number): number {
-  return partOf(amountKrw, Math.round(percent * 100));
+  return basisPointsOf(amountKrw, Math.round(percent * 100));
 }
 
-function partOf(amountKrw: number, basisPoints: number): number {
+function basisPointsOf(amountKrw: number, basisPoints: number): number {
   return Math.floor((amountKrw * basisPoints) / 10_000);
 }

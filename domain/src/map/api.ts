@@ -1,12 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Endpoints } from '../api/endpoint';
 import { refuseWhen } from '../api/validation';
-import { browseFilters } from '../requests/browse';
+import { browseFilters, latitude, longitude } from '../requests/browse';
 import { pins } from './pins';
-
-const latitude = z.coerce.number().min(-90).max(90);
-const longitude = z.coerce.number().min(-180).max(180);
 
 const pinsQuery = browseFilters
   .safeExtend({ south: latitude, north: latitude, west: longitude, east: longitude })

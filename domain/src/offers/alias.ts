@@ -2,7 +2,7 @@ import type { MarketRole } from '../accounts/roles';
 import type { RequestTerms } from '../requests/request';
 
 /** An alias is one of these words and a number: `Agent #4821`. */
-export type AliasWord =
+type AliasWord =
   'Agent' | 'Seller' | 'Provider' | 'Owner' | 'Buyer' | 'Tenant' | 'Customer' | 'Staff';
 
 const PROFESSIONAL_WORDS = {
@@ -23,6 +23,10 @@ export function offererWord(role: MarketRole, terms: RequestTerms): AliasWord {
   return terms.aptFields.method === 'sale' ? 'Buyer' : 'Tenant';
 }
 
+export function writeAlias(word: AliasWord, number: number): string {
+  return `${word} #${number}`;
+}
+
 export function readAlias(alias: string): { word: AliasWord; number: number } {
   const [word, number] = alias.split(' #');
   return { word: word as AliasWord, number: Number(number) };
@@ -38,5 +42,5 @@ export function drawAlias(
   let number: number;
   do number = 1000 + randomBelow(9000);
   while (takenNumbers.has(number));
-  return `${word} #${number}`;
+  return writeAlias(word, number);
 }

@@ -34,7 +34,7 @@ export function refusalToSee(actor: Actor, request: RequestTerms): Refusal | nul
   return null;
 }
 
-export function refusalUnlessVerified(actor: Actor): Refusal | null {
+function refusalUnlessVerified(actor: Actor): Refusal | null {
   if (!isProfessional(actor.role) || actor.verification === 'approved') return null;
   const isRejected = actor.verification === 'rejected';
   return new Refusal(isRejected ? 'verification_rejected' : 'verification_pending');

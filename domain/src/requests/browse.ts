@@ -9,12 +9,15 @@ import { METHODS, radiusKm } from './apartment';
 import { CAPACITIES_GB, SUBSCRIPTIONS } from './phone';
 import { CATEGORIES } from './request';
 
+export const latitude = z.coerce.number().min(-90).max(90);
+export const longitude = z.coerce.number().min(-180).max(180);
+
 export const browseFilters = z
   .object({
     category: z.enum(CATEGORIES),
     district,
-    lat: z.coerce.number().min(-90).max(90),
-    lng: z.coerce.number().min(-180).max(180),
+    lat: latitude,
+    lng: longitude,
     radiusKm: z.coerce.number().pipe(radiusKm),
     method: z.enum(METHODS),
     /** Finds the requests whose price range overlaps this one. */
