@@ -3,6 +3,7 @@
 import { dealsApi } from '../src/deals/api';
 import { notificationsApi } from '../src/notifications/api';
 import { offersApi } from '../src/offers/api';
+import { profileApi } from '../src/profile/api';
 import { requestsApi } from '../src/requests/api';
 import { phoneOffer, phoneRequest } from './builders';
 
@@ -13,17 +14,32 @@ export const offerOn = (request, sender, body = phoneOffer()) =>
 
 export const select = (owner, offer) => owner.call(dealsApi.select, { id: offer.id });
 
+export const withdraw = (sender, offer) => sender.call(offersApi.withdraw, { id: offer.id });
+
+export const close = (owner, request) => owner.call(requestsApi.close, { id: request.id });
+
+export const deleteAccount = (person) => person.call(profileApi.deleteAccount);
+
 export async function noticesOf(person) {
   return (await person.call(notificationsApi.list)).items;
 }
 
-/** A new consumer's request, with one offer for each of `offers`, each from a new sender. */
+export async function kindsToldTo(person) {
+  return (await noticesOf(person)).map(({ kind }) => kind);
+}
+
+/** A new consumer's request. */
+export async function openRequest(market, terms) {
+  const owner = await market.person('consumer');
+  return { owner, request: await post(owner, terms) };
+}
+
+/** The same, with one offer for each of `offers`, each from a new sender. */
 export async function requestWithOffers(
   market,
   { terms = phoneRequest(), role = 'phone_seller', offers: bodies = [phoneOffer()] } = {},
 ) {
-  const owner = await market.person('consumer');
-  const request = await post(owner, terms);
+  const { owner, request } = await openRequest(market, terms);
   const details = role === 'provider' ? { providerCategory: terms.category } : {};
   const senders = [];
   const offers = [];

@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 
 import { canBeReviewed, canRead, withLike } from '../../src/community/rules';
 import { searchTextOf, searchWordsOf } from '../../src/community/search';
-import { tallyReasons } from '../../src/moderation/rules';
 
 test.each([
   ['consumer', {}, true],
@@ -48,12 +47,4 @@ test('a post is found by any stretch of its body', () => {
       for (const word of searchWordsOf(stretch)) expect(text).toContain(word);
     }),
   );
-});
-
-test('reasons are tallied with the commonest first', () => {
-  expect(tallyReasons(['Abuse', 'Spam', 'Fraud', 'Spam'])).toEqual([
-    { reason: 'Spam', count: 2 },
-    { reason: 'Abuse', count: 1 },
-    { reason: 'Fraud', count: 1 },
-  ]);
 });

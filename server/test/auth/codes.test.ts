@@ -23,11 +23,17 @@ test('the code sent to a phone gives tokens', async () => {
   expect(Object.keys(tokens)).toEqual(['accessToken', 'refreshToken']);
 });
 
-test('an address and a code work however they are typed', async () => {
+test('an address is the same however it is typed', async () => {
   await ask({ email: ' Name@Example.COM ' });
-  const pasted = market.codes.lastTo('name@example.com').replace(/^.../, '$& ');
+  const code = market.codes.lastTo('name@example.com');
 
-  await expect(verify(pasted, { email: 'name@example.com' })).resolves.toBeDefined();
+  expect(await verify(code, { email: 'name@example.com' })).toHaveProperty('accessToken');
+});
+
+test('a code works when pasted with a space in it', async () => {
+  const code = await askForCode();
+
+  expect(await verify(`${code.slice(0, 3)} ${code.slice(3)}`)).toHaveProperty('accessToken');
 });
 
 test('known and unknown accounts get the same reply', async () => {
@@ -104,10 +110,18 @@ test('a hundred phones behind one address all get their codes', async () => {
   expect(market.codes.sent).toHaveLength(100);
 });
 
-test('a code that could not be sent can be asked for again at once', async () => {
+function askWhileGatewayIsDown() {
   market.deps.log.level = 'silent';
   vi.spyOn(market.codes.sender, 'send').mockRejectedValueOnce(new Error('The gateway is down'));
+  return refusalOf(ask());
+}
 
-  expect(await refusalOf(ask())).toMatchObject({ status: 503, code: 'code_not_sent' });
+test('whoever asks is told when a code could not be sent', async () => {
+  expect(await askWhileGatewayIsDown()).toMatchObject({ status: 503, code: 'code_not_sent' });
+});
+
+test('a code that could not be sent can be asked for again at once', async () => {
+  await askWhileGatewayIsDown();
+
   expect(await askForCode()).toMatch(/^\d{6}$/);
 });

@@ -1,12 +1,10 @@
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
-import { profileApi } from '@naranhi/domain/profile/api';
 import { caseAt, readCase } from '@naranhi/domain/test/brokerageSteps';
+import { deleteAccount } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { countsOf } from './support';
-
-const deleteAccount = (person) => person.call(profileApi.deleteAccount);
 
 test.each([
   ['staff are told when a party to a live case deletes their account', 'contract', [1]],

@@ -2,6 +2,7 @@ import { addDays, seoulDay } from '@naranhi/domain/common/time';
 import { noticesOf } from '@naranhi/domain/test/steps';
 import { beforeEach } from 'vitest';
 
+import { changeSetting } from '../../src/settings/settings.actions';
 import { market } from '../support/market';
 
 /** By the market's clock. */
@@ -24,9 +25,4 @@ export async function countsOf(kind, people) {
   return notices.map(({ length }) => length);
 }
 
-export const setShare = (value) =>
-  market.deps.database.settings.record({
-    name: 'brokerageSharePct',
-    value,
-    changedAt: market.clock.now(),
-  });
+export const setShare = (sharePct) => changeSetting(market.deps, 'brokerageSharePct', sharePct);

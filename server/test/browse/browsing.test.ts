@@ -1,7 +1,7 @@
 import { DAY } from '@naranhi/domain/common/time';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneRequest, sellRequest } from '@naranhi/domain/test/builders';
-import { activeDeal, post, requestWithOffers } from '@naranhi/domain/test/steps';
+import { activeDeal, close, post, requestWithOffers } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -68,7 +68,7 @@ test.each(['pending', 'rejected'])('a %s professional may browse', async (verifi
 
 test('a closed request is left out', async () => {
   const { owner, request } = await requestWithOffers(market);
-  await owner.call(requestsApi.close, { id: request.id });
+  await close(owner, request);
 
   expect(await browseAs('phone_seller')).toEqual([]);
 });

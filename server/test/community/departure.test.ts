@@ -9,12 +9,11 @@ import {
   report,
   writtenPost,
 } from '@naranhi/domain/test/community/steps';
+import { deleteAccount } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
-
-const deleteAccount = (person) => person.http.delete('/me');
 
 test("a deleted account's posts and comments stay, with no nickname", async () => {
   const { author, reader, post } = await writtenPost(market);

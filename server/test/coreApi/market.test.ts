@@ -1,6 +1,6 @@
 import { sale, waitingCase } from '@naranhi/domain/test/brokerageSteps';
 import { inDays } from '@naranhi/domain/test/builders';
-import { activeDeal, requestWithOffers } from '@naranhi/domain/test/steps';
+import { activeDeal, openRequest, requestWithOffers } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -47,7 +47,7 @@ describe.each([
   });
 
   test('an offer reaches the owner', async () => {
-    const { owner, request } = await requestWithOffers(market, { terms, offers: [] });
+    const { owner, request } = await openRequest(market, terms);
     const providerCategory = role === 'provider' ? terms.category : null;
     const sender = await market.person(role, { providerCategory });
 

@@ -3,7 +3,13 @@ import { dealsApi } from '@naranhi/domain/deals/api';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { activeDeal, noticesOf, requestWithOffers, select } from '@naranhi/domain/test/steps';
+import {
+  activeDeal,
+  noticesOf,
+  requestWithOffers,
+  select,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -99,7 +105,7 @@ test('only the owner selects', async () => {
 
 test('a withdrawn offer cannot be selected', async () => {
   const { owner, sender, offer } = await requestWithOffers(market);
-  await sender.call(offersApi.withdraw, { id: offer.id });
+  await withdraw(sender, offer);
 
   const refusal = await refusalOf(select(owner, offer));
 

@@ -4,13 +4,19 @@ import { dealsApi } from '@naranhi/domain/deals/api';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { noticesOf, offerOn, requestWithOffers, select } from '@naranhi/domain/test/steps';
+import {
+  noticesOf,
+  offerOn,
+  requestWithOffers,
+  select,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
+import { SEVERAL_TIMES } from '../support/races';
 import { outcomesOf } from '../support/refusals';
 
-const SEVERAL_TIMES = { repeats: 4 };
 const twentyOffers = { offers: Array(20).fill(phoneOffer()) };
 
 async function stateOf({ owner, request: { id } }) {
@@ -59,10 +65,7 @@ test('an offer selected as it is withdrawn ends as one or the other', SEVERAL_TI
   const scene = await requestWithOffers(market);
   const { owner, sender, offer } = scene;
 
-  const outcomes = await outcomesOf([
-    select(owner, offer),
-    sender.call(offersApi.withdraw, { id: offer.id }),
-  ]);
+  const outcomes = await outcomesOf([select(owner, offer), withdraw(sender, offer)]);
 
   expect({ outcomes, ...(await stateOf(scene)) }).toBeOneOf([
     { outcomes: ['ok', 'request_selected'], request: 'selected', offers: ['selected'], deals: 1 },

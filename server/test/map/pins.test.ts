@@ -1,7 +1,8 @@
-import { after, DAY } from '@naranhi/domain/common/time';
+import { DAY } from '@naranhi/domain/common/time';
 import { mapApi } from '@naranhi/domain/map/api';
 import { boundsAround, SEOUL_BOUNDS } from '@naranhi/domain/places/geography';
 import { findRequest, monthly, phoneRequest, sellRequest } from '@naranhi/domain/test/builders';
+import { plusFor } from '@naranhi/domain/test/membership/steps';
 import { post } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
@@ -48,7 +49,7 @@ test('neighbours are one cluster when seen from afar', async () => {
 });
 
 test('a cluster counts to 99, and then says that there are more', async () => {
-  const owner = await market.person('consumer', { plusUntil: after(market.clock.now(), DAY) });
+  const owner = await market.person('consumer', plusFor(1));
   for (let homes = 0; homes < 100; homes++) await post(owner, sellRequest(JAMSIL));
 
   expect((await mapSeenBy('agent')).clusters).toMatchObject([{ count: 99, hasMore: true }]);

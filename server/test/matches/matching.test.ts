@@ -12,7 +12,7 @@ import {
   phoneRequest,
   sellRequest,
 } from '@naranhi/domain/test/builders';
-import { offerOn, post } from '@naranhi/domain/test/steps';
+import { close, offerOn, post } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -147,7 +147,7 @@ test('a home past its time no longer matches, before the expiry job has run', as
 test('a closed request has no matches', async () => {
   await posted(home());
   const seeking = await posted(search());
-  await seeking.owner.call(requestsApi.close, { id: seeking.id });
+  await close(seeking.owner, seeking);
 
   expect(await matchesOf(seeking)).toEqual([]);
 });

@@ -1,9 +1,9 @@
-import { post } from '@naranhi/domain/test/steps';
+import { openRequest } from '@naranhi/domain/test/steps';
 
 import { market } from '../support/market';
 
 /** A new consumer's request, with its `owner`. */
 export async function posted(terms) {
-  const owner = await market.person('consumer');
-  return { ...(await post(owner, terms)), owner };
+  const { owner, request } = await openRequest(market, terms);
+  return { ...request, owner };
 }

@@ -2,7 +2,7 @@ import { DAY } from '@naranhi/domain/common/time';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { inDays, movingRequest, phoneRequest } from '@naranhi/domain/test/builders';
 import { plusFor } from '@naranhi/domain/test/membership/steps';
-import { noticesOf, offerOn, post } from '@naranhi/domain/test/steps';
+import { close, noticesOf, offerOn, post } from '@naranhi/domain/test/steps';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
 
@@ -113,7 +113,7 @@ test('a request that its owner reposted before the job ran gets no second copy',
 
 test('a closed request does not repost itself', async () => {
   const { owner, request } = await selfReposting();
-  await owner.call(requestsApi.close, { id: request.id });
+  await close(owner, request);
 
   await expire();
 

@@ -7,12 +7,10 @@ import {
   pendingPlusRequest,
   plusFor,
 } from '@naranhi/domain/test/membership/steps';
-import { noticesOf } from '@naranhi/domain/test/steps';
+import { kindsToldTo, noticesOf } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
 import { market } from '../support/market';
-
-const kindsToldTo = async (member) => (await noticesOf(member)).map(({ kind }) => kind);
 
 async function runJobsAfter(days) {
   market.clock.advance(days * DAY);

@@ -10,21 +10,16 @@ import {
   sellRequest,
 } from '@naranhi/domain/test/builders';
 import { consumerWithOpen, membershipOf, plusFor } from '@naranhi/domain/test/membership/steps';
-import { offerOn, post, select } from '@naranhi/domain/test/steps';
+import { close, offerOn, post, select } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
 import { changeSetting } from '../../src/settings/settings.actions';
+import { repost, requestsOf } from '../requests/steps';
 import { market } from '../support/market';
 import { outcomesOf, refusalOf } from '../support/refusals';
 
-const close = (owner, { id }) => owner.call(requestsApi.close, { id });
-const repost = (owner, { id }) => post(owner, phoneRequest({}, { repostOf: id }));
 const slotsOf = async (owner) => (await membershipOf(owner)).slots;
 const setLimit = (limit) => changeSetting(market.deps, 'freeOpenRequestLimit', limit);
-
-async function openRequestsOf(owner) {
-  return (await owner.call(requestsApi.mine, { query: { state: 'open' } })).items;
-}
 
 describe('taking a slot', () => {
   test('a new consumer is on Free, with every slot free', async () => {
@@ -95,7 +90,7 @@ describe('taking a slot', () => {
     const outcomes = await outcomesOf(expired.flatMap((it) => [post(owner), repost(owner, it)]));
 
     expect(outcomes.filter((outcome) => outcome === 'request_limit')).toHaveLength(17);
-    expect(await openRequestsOf(owner)).toHaveLength(3);
+    expect(await requestsOf(owner, 'open')).toHaveLength(3);
   });
 
   test('a post retried five times at once takes one slot', async () => {
@@ -188,7 +183,7 @@ describe('over the limit', () => {
 
     await market.runJobs();
 
-    expect(await openRequestsOf(owner)).toHaveLength(7);
+    expect(await requestsOf(owner, 'open')).toHaveLength(7);
   });
 
   test.each([

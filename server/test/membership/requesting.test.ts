@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { membershipApi } from '@naranhi/domain/membership/api';
-import { profileApi } from '@naranhi/domain/profile/api';
 import {
   askForPlus,
   decline,
@@ -10,6 +9,7 @@ import {
   membershipOf,
   pendingPlusRequest,
 } from '@naranhi/domain/test/membership/steps';
+import { deleteAccount } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -121,7 +121,7 @@ test("to another consumer, someone's request is as missing as one that never was
 test('deleting the account takes its request out of the queue', async () => {
   const { member, staff } = await pendingPlusRequest(market);
 
-  await member.call(profileApi.deleteAccount);
+  await deleteAccount(member);
 
   expect((await staff.call(membershipApi.queue)).items).toEqual([]);
 });

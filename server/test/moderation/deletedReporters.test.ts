@@ -1,6 +1,6 @@
 import { moderationApi } from '@naranhi/domain/moderation/api';
-import { profileApi } from '@naranhi/domain/profile/api';
 import { feedOf, report, reportByMany, writtenPost } from '@naranhi/domain/test/community/steps';
+import { deleteAccount } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -8,7 +8,7 @@ import { market } from '../support/market';
 async function postReportedByFourWhoLeft() {
   const scene = await writtenPost(market);
   for (const reporter of await reportByMany(market, scene.target, 4)) {
-    await reporter.call(profileApi.deleteAccount);
+    await deleteAccount(reporter);
   }
   return scene;
 }

@@ -111,13 +111,20 @@ test('deleting a post takes it and its comments out of the queue', async () => {
   expect((await listed('reported')).items).toEqual([]);
 });
 
-test('what a moderator hides moves from the queue to the hidden list', async () => {
-  const { reader, post, target } = await writtenPost(market);
+test('what a moderator hides is counted as hidden, and no longer as reported', async () => {
+  const { reader, target } = await writtenPost(market);
   await report(reader, target);
+
+  await uphold(await market.person('moderator'), target);
+
+  expect(await listed('counts')).toEqual({ reported: 0, hidden: 1, suspended: 0 });
+});
+
+test('what a moderator hides is listed with the reason', async () => {
+  const { post, target } = await writtenPost(market);
 
   await uphold(await market.person('moderator'), target, 'Advertising');
 
-  expect(await listed('counts')).toEqual({ reported: 0, hidden: 1, suspended: 0 });
   expect((await listed('hidden')).items).toMatchObject([
     { id: post.id, content: { hiddenReason: 'Advertising' } },
   ]);

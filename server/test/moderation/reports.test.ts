@@ -15,7 +15,7 @@ import {
   targetOf,
   writtenPost,
 } from '@naranhi/domain/test/community/steps';
-import { noticesOf, requestWithOffers } from '@naranhi/domain/test/steps';
+import { noticesOf, openRequest, requestWithOffers } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -95,7 +95,7 @@ test('five reports hide a comment from everyone but its author', async () => {
 });
 
 test('five reports leave a request open', async () => {
-  const { owner, request } = await requestWithOffers(market, { terms: sellRequest(), offers: [] });
+  const { owner, request } = await openRequest(market, sellRequest());
 
   await reportByMany(market, targetOf('request', request));
 

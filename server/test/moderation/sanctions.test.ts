@@ -1,10 +1,11 @@
-import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
+import { accountsApi } from '@naranhi/domain/accounts/api';
 import { moderationApi } from '@naranhi/domain/moderation/api';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { suspend, targetOf, write, writtenPost } from '@naranhi/domain/test/community/steps';
 import { requestWithOffers } from '@naranhi/domain/test/steps';
 import { beforeEach, expect, test } from 'vitest';
 
+import { signInWith } from '../support/codes';
 import { market } from '../support/market';
 import { outcomesOf, refusalOf } from '../support/refusals';
 
@@ -21,11 +22,6 @@ async function suspendedAuthor() {
   return { author, suspension: items[0] };
 }
 
-async function signIn({ phone }) {
-  await market.visitor.call(authApi.sendCode, { body: { phone } });
-  return market.visitor.call(authApi.verify, { body: { phone, code: market.codes.lastTo(phone) } });
-}
-
 test('suspension signs the account out', async () => {
   const { author } = await suspendedAuthor();
 
@@ -35,7 +31,9 @@ test('suspension signs the account out', async () => {
 test('a suspended account cannot sign in', async () => {
   const { author } = await suspendedAuthor();
 
-  expect(await refusalOf(signIn(author))).toMatchObject({ code: 'account_suspended' });
+  const refusal = await refusalOf(signInWith({ phone: author.phone }));
+
+  expect(refusal.code).toBe('account_suspended');
 });
 
 test("suspension withdraws the account's offers", async () => {
@@ -71,7 +69,8 @@ test('once its suspension is lifted, an account can sign in', async () => {
 
   await moderator.call(moderationApi.lift, { id: suspension.id });
 
-  expect(await signIn(author)).toHaveProperty('accessToken');
+  const returning = await signInWith({ phone: author.phone });
+  expect(await returning.call(accountsApi.me)).toMatchObject({ id: author.id });
 });
 
 test('two simultaneous suspensions make one', async () => {

@@ -1,6 +1,6 @@
 import { notificationsApi } from '@naranhi/domain/notifications/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { noticesOf, offerOn, requestWithOffers } from '@naranhi/domain/test/steps';
+import { noticesOf, offerOn, openRequest, requestWithOffers } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -17,7 +17,7 @@ test('what happened while the app was closed is waiting, newest first', async ()
 });
 
 test('an open app hears the same notification that is stored', async () => {
-  const { owner, request } = await requestWithOffers(market, { offers: [] });
+  const { owner, request } = await openRequest(market);
   const socket = await connect(owner);
 
   await offerOn(request, await market.person('phone_seller'));

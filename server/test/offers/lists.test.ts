@@ -1,7 +1,7 @@
 import { DAY } from '@naranhi/domain/common/time';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { activeDeal, offerOn, post, requestWithOffers } from '@naranhi/domain/test/steps';
+import { activeDeal, offerOn, post, requestWithOffers, withdraw } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
@@ -10,7 +10,7 @@ import { market } from '../support/market';
 async function busySeller() {
   const { sender } = await activeDeal(market);
   const second = await offerOn(await post(await market.person('consumer')), sender);
-  await sender.call(offersApi.withdraw, { id: second.id });
+  await withdraw(sender, second);
   await offerOn(await post(await market.person('consumer')), sender);
   return sender;
 }

@@ -1,18 +1,23 @@
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { offerOn, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  close,
+  offerOn,
+  openRequest,
+  requestWithOffers,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { outcomesOf } from '../support/refusals';
 
-const unanswered = () => requestWithOffers(market, { offers: [] });
 const sellers = (length) =>
   Promise.all(Array.from({ length }, () => market.person('phone_seller')));
 
 test('a double tap gives the same offer twice', async () => {
-  const { request } = await unanswered();
+  const { request } = await openRequest(market);
   const [seller] = await sellers(1);
   const tap = () =>
     seller.call(offersApi.send, { id: request.id, body: phoneOffer(), idempotencyKey: 'tap' });
@@ -23,7 +28,7 @@ test('a double tap gives the same offer twice', async () => {
 });
 
 test('of two offers sent at once by one seller, one is refused', async () => {
-  const { request } = await unanswered();
+  const { request } = await openRequest(market);
   const [seller] = await sellers(1);
 
   const outcomes = await outcomesOf([offerOn(request, seller), offerOn(request, seller)]);
@@ -32,7 +37,7 @@ test('of two offers sent at once by one seller, one is refused', async () => {
 });
 
 test('offers sent at once are all counted', async () => {
-  const { owner, request } = await unanswered();
+  const { owner, request } = await openRequest(market);
 
   await Promise.all((await sellers(12)).map((seller) => offerOn(request, seller)));
 
@@ -40,12 +45,12 @@ test('offers sent at once are all counted', async () => {
 });
 
 test('an offer that races the closing is refused or declined, and never left waiting', async () => {
-  const { owner, request } = await unanswered();
+  const { owner, request } = await openRequest(market);
   const rivals = await sellers(8);
   const send = (seller) => offerOn(request, seller);
 
   const early = outcomesOf(rivals.slice(0, 4).map(send));
-  const closing = owner.call(requestsApi.close, { id: request.id });
+  const closing = close(owner, request);
   const late = outcomesOf(rivals.slice(4).map(send));
   await closing;
 
@@ -59,7 +64,7 @@ test('a double-tapped withdrawal lowers the count once', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market, {
     offers: [phoneOffer(), phoneOffer()],
   });
-  const tap = () => sender.call(offersApi.withdraw, { id: offer.id });
+  const tap = () => withdraw(sender, offer);
 
   await Promise.all([tap(), tap()]);
 

@@ -3,10 +3,13 @@ import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer, phoneRequest } from '@naranhi/domain/test/builders';
 import {
   activeDeal,
+  close,
   noticesOf,
   offerOn,
+  openRequest,
   requestWithOffers,
   select,
+  withdraw,
 } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
@@ -68,7 +71,7 @@ test('posting gives exactly the agreed keys', async () => {
 });
 
 test('editing gives exactly the agreed keys', async () => {
-  const { owner, request } = await requestWithOffers(market, { offers: [] });
+  const { owner, request } = await openRequest(market);
 
   const edited = await owner.call(requestsApi.edit, { id: request.id, body: phoneRequest() });
 
@@ -93,7 +96,7 @@ test('selection adds a name and a phone to the offer, and nothing else', async (
 });
 
 test('the owner hears of a new offer by its alias alone', async () => {
-  const { owner, request } = await requestWithOffers(market, { offers: [] });
+  const { owner, request } = await openRequest(market);
   const socket = await connect(owner);
 
   const { id, alias } = await offerOn(request, await market.person('phone_seller'));
@@ -108,7 +111,7 @@ test('the owner hears of a new offer by its alias alone', async () => {
 test('the owner is told of a withdrawal by its alias alone', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market);
 
-  const { alias } = await sender.call(offersApi.withdraw, { id: offer.id });
+  const { alias } = await withdraw(sender, offer);
 
   const [latest] = await noticesOf(owner);
   const link = { to: 'request', id: request.id };
@@ -130,7 +133,7 @@ test('a declined offerer hears only that their own offer was declined', async ()
 test('a closing tells an offerer only that their own offer lapsed', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market);
 
-  await owner.call(requestsApi.close, { id: request.id });
+  await close(owner, request);
 
   const link = { to: 'offer', id: offer.id };
   expect(await noticesOf(sender)).toEqual([notice({ kind: 'offer_lapsed', link })]);

@@ -17,9 +17,10 @@ import {
 } from '@naranhi/domain/test/builders';
 import {
   activeDeal,
+  close,
   noticesOf,
   offerOn,
-  post,
+  openRequest,
   requestWithOffers,
 } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
@@ -28,11 +29,6 @@ import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
 
 const flat = { complexName: '리센츠', areaM2: 84.99, floor: 12, availableDate: inDays(45) };
-
-async function openRequest(terms = phoneRequest()) {
-  const owner = await market.person('consumer');
-  return { owner, request: await post(owner, terms) };
-}
 
 test.each([
   [
@@ -74,7 +70,7 @@ test('the server works out the total, whatever the sender claims', async () => {
 });
 
 test('an offer needs a signed-in sender', async () => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
 
   expect(await refusalOf(offerOn(request, market.visitor))).toMatchObject({ status: 401 });
 });
@@ -89,14 +85,14 @@ test.each([
   ['pending', 'Verification pending.'],
   ['rejected', 'Your verification was rejected. Apply again to send offers.'],
 ])('a %s professional is told "%s"', async (verification, message) => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
   const seller = await market.person('phone_seller', { verification });
 
   expect(await refusalOf(offerOn(request, seller))).toMatchObject({ status: 403, message });
 });
 
 test('nobody answers their own request', async () => {
-  const { owner, request } = await openRequest(sellRequest());
+  const { owner, request } = await openRequest(market, sellRequest());
 
   const refusal = await refusalOf(offerOn(request, owner, directOffer()));
 
@@ -104,7 +100,7 @@ test('nobody answers their own request', async () => {
 });
 
 test('a request for agents only takes no direct offer', async () => {
-  const { request } = await openRequest(sellRequest({}, { directVisible: false }));
+  const { request } = await openRequest(market, sellRequest({}, { directVisible: false }));
 
   const refusal = await refusalOf(offerOn(request, await market.person('consumer'), directOffer()));
 
@@ -120,8 +116,8 @@ test('a sender has one offer on a request', async () => {
 });
 
 test('a closed request takes no offer', async () => {
-  const { owner, request } = await openRequest();
-  await owner.call(requestsApi.close, { id: request.id });
+  const { owner, request } = await openRequest(market);
+  await close(owner, request);
 
   const refusal = await refusalOf(offerOn(request, await market.person('phone_seller')));
 
@@ -137,7 +133,7 @@ test('a request takes no offer after a selection', async () => {
 });
 
 test('a request takes no offer past its expiry, even before the job has run', async () => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
   market.clock.advance(14 * DAY);
 
   const refusal = await refusalOf(offerOn(request, await market.person('phone_seller')));
@@ -146,7 +142,7 @@ test('a request takes no offer past its expiry, even before the job has run', as
 });
 
 test('an offer written before an edit is refused', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   await owner.call(requestsApi.edit, { id: request.id, body: phoneRequest({ capacityGb: 512 }) });
   const stale = phoneOffer({ requestVersion: request.version });
 
@@ -156,7 +152,7 @@ test('an offer written before an edit is refused', async () => {
 });
 
 test('a commission of 1.2% is refused with the cap of 0.9%', async () => {
-  const { request } = await openRequest(sellRequest());
+  const { request } = await openRequest(market, sellRequest());
   const terms = agentOffer({ commissionPct: 1.2 });
 
   const refusal = await refusalOf(offerOn(request, await market.person('agent'), terms));
@@ -178,7 +174,7 @@ test.each([
     directOffer({ proposedFlat: { ...flat, complexName: '공일공-1234-5678' } }),
   ],
 ])('a contact in %s is refused under that field', async (field, role, terms, body) => {
-  const { request } = await openRequest(terms);
+  const { request } = await openRequest(market, terms);
 
   const refusal = await refusalOf(offerOn(request, await market.person(role), body));
 
@@ -186,7 +182,7 @@ test.each([
 });
 
 test('the owner is not told of a refused offer', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
 
   await refusalOf(offerOn(request, await market.person('phone_seller'), directOffer()));
 
@@ -194,11 +190,11 @@ test('the owner is not told of a refused offer', async () => {
 });
 
 test('a retry after a lost reply gives the first offer, even once the request has closed', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   const seller = await market.person('phone_seller');
   const call = { id: request.id, body: phoneOffer(), idempotencyKey: 'one tap' };
   const first = await seller.call(offersApi.send, call);
-  await owner.call(requestsApi.close, { id: request.id });
+  await close(owner, request);
 
   const retried = await seller.call(offersApi.send, call);
 
@@ -206,7 +202,7 @@ test('a retry after a lost reply gives the first offer, even once the request ha
 });
 
 test('a retry with other terms is refused', async () => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
   const seller = await market.person('phone_seller');
   const call = { id: request.id, body: phoneOffer(), idempotencyKey: 'one tap' };
   await seller.call(offersApi.send, call);

@@ -1,13 +1,19 @@
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { activeDeal, noticesOf, offerOn, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  activeDeal,
+  close,
+  kindsToldTo,
+  offerOn,
+  openRequest,
+  requestWithOffers,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
-
-const withdraw = (person, { id }) => person.call(offersApi.withdraw, { id });
 
 test('a withdrawn offer no longer counts on the request', async () => {
   const { request, sender, offer } = await requestWithOffers(market);
@@ -24,8 +30,7 @@ test('withdrawing twice tells the owner once', async () => {
 
   await withdraw(sender, offer);
 
-  const kinds = (await noticesOf(owner)).map(({ kind }) => kind);
-  expect(kinds).toEqual(['offer_withdrawn', 'offer_received']);
+  expect(await kindsToldTo(owner)).toEqual(['offer_withdrawn', 'offer_received']);
 });
 
 test('a replacement keeps the alias of the withdrawn offer', async () => {
@@ -42,7 +47,7 @@ test('a replacement keeps the alias of the withdrawn offer', async () => {
 });
 
 test('an eleventh offer on one request is refused', async () => {
-  const { request } = await requestWithOffers(market, { offers: [] });
+  const { request } = await openRequest(market);
   const seller = await market.person('phone_seller');
   for (let sent = 0; sent < 10; sent++) await withdraw(seller, await offerOn(request, seller));
 
@@ -69,7 +74,7 @@ test('a selected offer cannot be withdrawn', async () => {
 
 test('an offer on a closed request cannot be withdrawn', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market);
-  await owner.call(requestsApi.close, { id: request.id });
+  await close(owner, request);
 
   const refusal = await refusalOf(withdraw(sender, offer));
 

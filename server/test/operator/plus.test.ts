@@ -10,14 +10,12 @@ import { market } from '../support/market';
 import { operator } from '../support/operator';
 import { connect } from '../support/sockets';
 
-test('grant-plus puts a consumer on Plus, and records it', async () => {
+test('grant-plus puts a consumer on Plus', async () => {
   const member = await market.person('consumer');
 
   await operator('grant-plus', member.email, '3');
 
-  const { tier, plusUntil } = await membershipOf(member);
-  expect(tier).toBe('plus');
-  expect(await historyOf(member)).toMatchObject([{ kind: 'granted', months: 3, plusUntil }]);
+  expect(await membershipOf(member)).toMatchObject({ tier: 'plus' });
 });
 
 test("grant-plus adds to the time left, and prints the end on Seoul's clock", async () => {
@@ -57,13 +55,25 @@ test('grant-plus refuses someone who posts no requests', async () => {
   });
 });
 
-test('end-plus puts a member on Free, and records it', async () => {
+test('end-plus puts a member on Free', async () => {
   const member = await market.person('consumer', plusFor(30));
 
   await operator('end-plus', member.email);
 
   expect(await membershipOf(member)).toMatchObject({ tier: 'free' });
-  expect(await historyOf(member)).toMatchObject([{ kind: 'revoked' }]);
+});
+
+test("an operator's changes go into the member's history", async () => {
+  const member = await market.person('consumer');
+  await operator('grant-plus', member.email, '3');
+  const { plusUntil } = await membershipOf(member);
+
+  await operator('end-plus', member.email);
+
+  expect(await historyOf(member)).toMatchObject([
+    { kind: 'revoked' },
+    { kind: 'granted', months: 3, plusUntil },
+  ]);
 });
 
 test("end-plus tells the member's open app", async () => {

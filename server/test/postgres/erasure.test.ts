@@ -4,7 +4,6 @@ import { startSandbox } from '@naranhi/dev/sandbox';
 import { applyWithLicence, samplePhoto, uploadImage } from '@naranhi/dev/uploading';
 import { authApi } from '@naranhi/domain/accounts/api';
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
-import { profileApi } from '@naranhi/domain/profile/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { handOver, takeTo } from '@naranhi/domain/test/brokerageSteps';
 import { agentOffer, directOffer, phoneRequest, sellRequest } from '@naranhi/domain/test/builders';
@@ -17,7 +16,7 @@ import {
   writtenPost,
 } from '@naranhi/domain/test/community/steps';
 import { askForPlus, grant } from '@naranhi/domain/test/membership/steps';
-import { activeDeal, offerOn, post, select } from '@naranhi/domain/test/steps';
+import { activeDeal, deleteAccount, offerOn, post, select } from '@naranhi/domain/test/steps';
 import { verificationApi } from '@naranhi/domain/verification/api';
 import { pino } from 'pino';
 import sharp from 'sharp';
@@ -60,7 +59,6 @@ async function placesHolding(...texts) {
 }
 
 const detailsOf = (person) => [person.displayName, person.nickname, person.phone, person.email];
-const leave = (member) => member.call(profileApi.deleteAccount);
 const say = (sender, { chatId }, body) => sendMessage(market.deps, sender, { chatId, body });
 
 async function takePartInCommunity(member) {
@@ -119,7 +117,7 @@ async function agentWhoUsedEverything() {
 test("a consumer who used every feature is left only in the other party's deal", async () => {
   const member = await consumerWhoUsedEverything();
 
-  await leave(member);
+  await deleteAccount(member);
 
   expect(await placesHolding(...detailsOf(member))).toEqual(['deals.owner']);
 });
@@ -127,7 +125,7 @@ test("a consumer who used every feature is left only in the other party's deal",
 test("an agent who used every feature is left only in the other party's deal", async () => {
   const agent = await agentWhoUsedEverything();
 
-  await leave(agent);
+  await deleteAccount(agent);
 
   expect(await placesHolding(...detailsOf(agent))).toEqual(['deals.offerer']);
 });
@@ -136,7 +134,7 @@ test('a sign-up abandoned on another phone goes with the account', async () => {
   await startSession(market.deps, 'minji@example.com');
   const member = await market.person('consumer', { email: 'minji@example.com' });
 
-  await leave(member);
+  await deleteAccount(member);
 
   expect(await placesHolding(member.email)).toEqual([]);
 });
@@ -145,7 +143,7 @@ test('a deal keeps no contact or chat once both parties have left, even at once'
   const { owner, sender, deal } = await activeDeal(market);
   await say(owner, deal, `${owner.displayName}입니다`);
 
-  await Promise.all([leave(owner), leave(sender)]);
+  await Promise.all([deleteAccount(owner), deleteAccount(sender)]);
 
   const contacts = [owner, sender].flatMap(({ displayName, phone }) => [displayName, phone]);
   expect(await placesHolding(...contacts)).toEqual([]);

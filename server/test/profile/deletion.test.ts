@@ -5,9 +5,14 @@ import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
 import { chatApi } from '@naranhi/domain/chat/api';
 import { dealsApi } from '@naranhi/domain/deals/api';
 import { offersApi } from '@naranhi/domain/offers/api';
-import { profileApi } from '@naranhi/domain/profile/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
-import { activeDeal, offerOn, post, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  activeDeal,
+  deleteAccount,
+  offerOn,
+  openRequest,
+  requestWithOffers,
+} from '@naranhi/domain/test/steps';
 import { verificationApi } from '@naranhi/domain/verification/api';
 import { expect, test, vi } from 'vitest';
 
@@ -16,14 +21,12 @@ import { market } from '../support/market';
 import { outcomesOf, refusalOf } from '../support/refusals';
 import { connect } from '../support/sockets';
 
-const leave = (member) => member.call(profileApi.deleteAccount);
-
 test('deletion ends every session at once', async () => {
   const member = await market.person('consumer');
   const otherPhone = await signInWith({ email: member.email });
   const { refreshToken } = await member.tokens();
 
-  await leave(member);
+  await deleteAccount(member);
 
   const outcomes = await outcomesOf([
     otherPhone.call(accountsApi.me),
@@ -36,7 +39,7 @@ test('deletion disconnects the socket', async () => {
   const member = await market.person('consumer');
   const disconnection = once(await connect(member), 'disconnect');
 
-  await leave(member);
+  await deleteAccount(member);
 
   expect(await disconnection).toContain('io server disconnect');
 });
@@ -44,22 +47,29 @@ test('deletion disconnects the socket', async () => {
 test("a deleted account's number starts afresh", async () => {
   const member = await market.person('consumer');
 
-  await leave(member);
+  await deleteAccount(member);
 
   const newcomer = await signInWith({ phone: member.phone });
   expect(await newcomer.call(accountsApi.me)).toMatchObject({ role: null });
 });
 
+test("a deleted account's open request leaves Browse", async () => {
+  const { owner, sender } = await requestWithOffers(market);
+
+  await deleteAccount(owner);
+
+  expect((await sender.call(requestsApi.browse)).items).toEqual([]);
+});
+
 test.each([
   ['no offers', { offers: [] }],
   ['an offer', {}],
-])("a deleted account's open request with %s vanishes", async (_, options) => {
+])("a deleted account's request with %s cannot be read", async (_, options) => {
   const { owner, request } = await requestWithOffers(market, options);
   const seller = await market.person('phone_seller');
 
-  await leave(owner);
+  await deleteAccount(owner);
 
-  expect((await seller.call(requestsApi.browse)).items).toEqual([]);
   const refusal = await refusalOf(seller.call(requestsApi.read, { id: request.id }));
   expect(refusal.status).toBe(404);
 });
@@ -67,7 +77,7 @@ test.each([
 test("offers on a deleted account's request stay in their senders' lists, declined", async () => {
   const { owner, sender, offer } = await requestWithOffers(market);
 
-  await leave(owner);
+  await deleteAccount(owner);
 
   const { items } = await sender.call(offersApi.mine);
   expect(items).toMatchObject([{ id: offer.id, status: 'declined' }]);
@@ -76,16 +86,16 @@ test("offers on a deleted account's request stay in their senders' lists, declin
 test("a deleted account's live offers are withdrawn", async () => {
   const { owner, sender, offer } = await requestWithOffers(market);
 
-  await leave(sender);
+  await deleteAccount(sender);
 
   expect(await owner.call(offersApi.read, { id: offer.id })).toMatchObject({ status: 'withdrawn' });
 });
 
 test('an offer sent at the moment of deletion does not stay live', async () => {
-  const { owner, request } = await requestWithOffers(market, { offers: [] });
+  const { owner, request } = await openRequest(market);
   const seller = await market.person('phone_seller');
 
-  await outcomesOf([offerOn(request, seller), leave(seller)]);
+  await outcomesOf([offerOn(request, seller), deleteAccount(seller)]);
 
   expect(await owner.call(requestsApi.read, { id: request.id })).toMatchObject({ offerCount: 0 });
 });
@@ -93,7 +103,7 @@ test('an offer sent at the moment of deletion does not stay live', async () => {
 test('the other party keeps the deal, with both contacts', async () => {
   const { owner, sender, deal } = await activeDeal(market);
 
-  await leave(sender);
+  await deleteAccount(sender);
 
   expect(await owner.call(dealsApi.read, { id: deal.id })).toEqual(deal);
 });
@@ -103,7 +113,7 @@ test('the other party keeps the chat', async () => {
   const socket = await connect(owner);
   await socket.emitWithAck('message', { chatId: deal.chatId, body: '내일 방문할게요' });
 
-  await leave(owner);
+  await deleteAccount(owner);
 
   const { items } = await sender.call(chatApi.messages, { id: deal.chatId });
   expect(items).toMatchObject([{ body: '내일 방문할게요' }]);
@@ -113,7 +123,7 @@ test('deletion removes the licence image at once', async () => {
   const agent = await market.person('agent', { verification: 'pending' });
   await applyWithLicence(agent);
 
-  await leave(agent);
+  await deleteAccount(agent);
 
   expect(market.files.size).toBe(0);
 });
@@ -122,7 +132,7 @@ test("a deleted account's application leaves the queue", async () => {
   const agent = await market.person('agent', { verification: 'pending' });
   await applyWithLicence(agent);
 
-  await leave(agent);
+  await deleteAccount(agent);
 
   const moderator = await market.person('moderator');
   expect((await moderator.call(verificationApi.queue)).items).toEqual([]);
@@ -134,7 +144,7 @@ test('a deletion that fails at its last step leaves the account whole', async ()
   vi.spyOn(market.deps.fileStore, 'remove').mockRejectedValue(new Error('The disk is read-only'));
   market.deps.log.level = 'silent';
 
-  await refusalOf(leave(agent));
+  await refusalOf(deleteAccount(agent));
 
   expect(await agent.call(verificationApi.mine)).toEqual({ latest: application });
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY } from '@naranhi/domain/common/time';
-import { offersApi } from '@naranhi/domain/offers/api';
 import {
   findRequest,
   inDays,
@@ -9,17 +8,24 @@ import {
   phoneOffer,
   phoneRequest,
 } from '@naranhi/domain/test/builders';
-import { offerOn, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  close,
+  offerOn,
+  openRequest,
+  requestWithOffers,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
+import { SEVERAL_TIMES } from '../support/races';
 import { outcomesOf, refusalOf } from '../support/refusals';
-import { close, edit, openRequest, read } from './steps';
+import { edit, read } from './steps';
 
 const largerPhone = phoneRequest({ capacityGb: 512 });
 
 test('a seller sees the edited terms, as a new version', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
 
   await edit(owner, request, largerPhone);
 
@@ -29,20 +35,20 @@ test('a seller sees the edited terms, as a new version', async () => {
 
 test('saving the same terms again makes no new version', async () => {
   const terms = findRequest({ areaM2: 59.98 });
-  const { owner, request } = await openRequest(terms);
+  const { owner, request } = await openRequest(market, terms);
 
   expect((await edit(owner, request, terms)).version).toBe(1);
 });
 
 test('editing does not put off the expiry', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   market.clock.advance(5 * DAY);
 
   expect((await edit(owner, request, largerPhone)).expiresAt).toBe(request.expiresAt);
 });
 
 test('a buyer who now wants to rent becomes a tenant with the same number', async () => {
-  const { owner, request } = await openRequest(findRequest());
+  const { owner, request } = await openRequest(market, findRequest());
 
   const edited = await edit(owner, request, findRequest({ method: 'jeonse' }));
 
@@ -59,13 +65,13 @@ test('a request with an offer cannot be edited', async () => {
 
 test('a withdrawn offer does not lock editing', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market);
-  await sender.call(offersApi.withdraw, { id: offer.id });
+  await withdraw(sender, offer);
 
   expect(await edit(owner, request, largerPhone)).toMatchObject(largerPhone);
 });
 
 test('a closed request cannot be edited', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   await close(owner, request);
 
   const refusal = await refusalOf(edit(owner, request, largerPhone));
@@ -74,7 +80,7 @@ test('a closed request cannot be edited', async () => {
 });
 
 test('an edit cannot change the category', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
 
   const refusal = await refusalOf(edit(owner, request, movingRequest()));
 
@@ -82,7 +88,7 @@ test('an edit cannot change the category', async () => {
 });
 
 test('an edit cannot move the date into the past', async () => {
-  const { owner, request } = await openRequest(movingRequest());
+  const { owner, request } = await openRequest(market, movingRequest());
 
   const refusal = await refusalOf(edit(owner, request, movingRequest({ serviceDate: inDays(-1) })));
 
@@ -90,7 +96,7 @@ test('an edit cannot move the date into the past', async () => {
 });
 
 test('only the owner edits', async () => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
 
   const refusal = await refusalOf(edit(await market.person('consumer'), request, largerPhone));
 
@@ -105,21 +111,17 @@ test('a request that does not exist cannot be edited', async () => {
   expect(refusal.status).toBe(404);
 });
 
-test(
-  'of an edit and a first offer at the same moment, exactly one lands',
-  { repeats: 5 },
-  async () => {
-    const { owner, request } = await openRequest();
-    const seller = await market.person('phone_seller');
+test('of an edit and a first offer at once, exactly one lands', SEVERAL_TIMES, async () => {
+  const { owner, request } = await openRequest(market);
+  const seller = await market.person('phone_seller');
 
-    const outcomes = await outcomesOf([
-      offerOn(request, seller, phoneOffer({ requestVersion: request.version })),
-      edit(owner, request, largerPhone),
-    ]);
+  const outcomes = await outcomesOf([
+    offerOn(request, seller, phoneOffer({ requestVersion: request.version })),
+    edit(owner, request, largerPhone),
+  ]);
 
-    expect(outcomes).toBeOneOf([
-      ['ok', 'request_has_offers'],
-      ['request_changed', 'ok'],
-    ]);
-  },
-);
+  expect(outcomes).toBeOneOf([
+    ['ok', 'request_has_offers'],
+    ['request_changed', 'ok'],
+  ]);
+});

@@ -1,16 +1,23 @@
 import { DAY, HOUR } from '@naranhi/domain/common/time';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
-import { activeDeal, offerOn, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  activeDeal,
+  close,
+  kindsToldTo,
+  offerOn,
+  openRequest,
+  requestWithOffers,
+} from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
-import { close, kindsToldTo, openRequest, read } from './steps';
+import { read } from './steps';
 
 describe('closing', () => {
   test('the owner closes an open request', async () => {
-    const { owner, request } = await openRequest();
+    const { owner, request } = await openRequest(market);
 
     expect((await close(owner, request)).status).toBe('closed');
   });
@@ -33,7 +40,7 @@ describe('closing', () => {
   });
 
   test('only the owner closes', async () => {
-    const { request } = await openRequest();
+    const { request } = await openRequest(market);
 
     const refusal = await refusalOf(close(await market.person('consumer'), request));
 
@@ -94,7 +101,7 @@ describe.each(['before', 'after'])('past its 14 days, %s the expiry job has run'
 
 describe('the expiry job', () => {
   test('leaves a request in its last hour open', async () => {
-    const { owner, request } = await openRequest();
+    const { owner, request } = await openRequest(market);
     market.clock.advance(14 * DAY - HOUR);
 
     await market.runJobs();
@@ -112,7 +119,7 @@ describe('the expiry job', () => {
   });
 
   test('tells the owner once, though it runs twice at the same moment', async () => {
-    const { owner } = await openRequest();
+    const { owner } = await openRequest(market);
     market.clock.advance(14 * DAY);
 
     await Promise.all([market.runJobs(), market.runJobs()]);

@@ -2,11 +2,11 @@ import { DAY } from '@naranhi/domain/common/time';
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { phoneOffer } from '@naranhi/domain/test/builders';
-import { post, requestWithOffers } from '@naranhi/domain/test/steps';
+import { close, openRequest, post, requestWithOffers, withdraw } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
-import { close, openRequest, read, requestsOf } from './steps';
+import { read, requestsOf } from './steps';
 
 const twoOffers = {
   offers: [
@@ -16,8 +16,8 @@ const twoOffers = {
 };
 
 test("my requests leave out everyone else's", async () => {
-  const { owner, request } = await openRequest();
-  await openRequest();
+  const { owner, request } = await openRequest(market);
+  await openRequest(market);
 
   expect(await requestsOf(owner)).toEqual([request]);
 });
@@ -37,7 +37,7 @@ test.each([
   ['open', ['open']],
   ['past', ['closed', 'expired']],
 ])('my %s requests are those that are %j', async (state, statuses) => {
-  const { owner } = await openRequest();
+  const { owner } = await openRequest(market);
   market.clock.advance(14 * DAY);
   await close(owner, await post(owner));
   await post(owner);
@@ -64,7 +64,7 @@ test('an offer that came after the last one seen is still new', async () => {
 test('a withdrawn offer is not counted', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market, twoOffers);
 
-  await sender.call(offersApi.withdraw, { id: offer.id });
+  await withdraw(sender, offer);
 
   expect(await read(owner, request)).toMatchObject({ offerCount: 1, newOfferCount: 1 });
 });

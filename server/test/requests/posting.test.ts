@@ -9,12 +9,12 @@ import {
   phoneRequest,
   sellRequest,
 } from '@naranhi/domain/test/builders';
-import { post } from '@naranhi/domain/test/steps';
+import { openRequest, post } from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
-import { openRequest, read, requestsOf } from './steps';
+import { read, requestsOf } from './steps';
 
 const postWithKey = (owner, body = phoneRequest()) =>
   owner.call(requestsApi.post, { body, idempotencyKey: 'one-tap' });
@@ -27,19 +27,22 @@ test.each([
   ['internet', internetRequest()],
   ['moving', movingRequest({ notes: '피아노 🎹 <b>1대</b>' })],
 ])('a request for %s is kept as it was posted', async (_, terms) => {
-  const { owner, request } = await openRequest(terms);
+  const { owner, request } = await openRequest(market, terms);
 
   expect(await read(owner, request)).toMatchObject(terms);
 });
 
 test('a new request is open for 14 days', async () => {
-  const { request } = await openRequest();
+  const { request } = await openRequest(market);
 
   expect(request).toMatchObject({ status: 'open', expiresAt: after(request.createdAt, 14 * DAY) });
 });
 
 test('the owner cannot set the status or the count of offers', async () => {
-  const { request } = await openRequest(movingRequest({ status: 'selected', offerCount: 9 }));
+  const { request } = await openRequest(
+    market,
+    movingRequest({ status: 'selected', offerCount: 9 }),
+  );
 
   expect(request).toMatchObject({ status: 'open', offerCount: 0 });
 });
@@ -64,7 +67,7 @@ test.each([
   ['aptFields', 'required', { category: 'apt_sell' }],
   ['phoneFields', 'invalid_value', { category: 'phone', phoneFields: null }],
 ])('a refusal names the field %s, with the reason %s', async (field, code, terms) => {
-  const refusal = await refusalOf(openRequest(terms));
+  const refusal = await refusalOf(openRequest(market, terms));
 
   expect(refusal).toMatchObject({ status: 422, fields: { [field]: { code } } });
 });

@@ -1,13 +1,20 @@
 import { DAY } from '@naranhi/domain/common/time';
 import { dealsApi } from '@naranhi/domain/deals/api';
-import { offersApi } from '@naranhi/domain/offers/api';
 import { directOffer, movingRequest, phoneOffer, sellRequest } from '@naranhi/domain/test/builders';
-import { activeDeal, noticesOf, requestWithOffers } from '@naranhi/domain/test/steps';
+import {
+  activeDeal,
+  close,
+  kindsToldTo,
+  noticesOf,
+  openRequest,
+  requestWithOffers,
+  withdraw,
+} from '@naranhi/domain/test/steps';
 import { expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
-import { close, kindsToldTo, openRequest, repost, requestsOf } from './steps';
+import { repost, requestsOf } from './steps';
 
 test('a repost is a new open request, and the offers stay with the original', async () => {
   const { owner, request } = await requestWithOffers(market);
@@ -45,7 +52,7 @@ test('after a cancelled deal, only those who were passed over are invited back',
 
 test('someone who withdrew is not invited back', async () => {
   const { owner, request, sender, offer } = await requestWithOffers(market);
-  await sender.call(offersApi.withdraw, { id: offer.id });
+  await withdraw(sender, offer);
   await close(owner, request);
 
   await repost(owner, request);
@@ -67,7 +74,7 @@ test('a consumer is not invited to a repost that is for agents only', async () =
 });
 
 test('a request that is still open cannot be reposted', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
 
   const refusal = await refusalOf(repost(owner, request));
 
@@ -75,7 +82,7 @@ test('a request that is still open cannot be reposted', async () => {
 });
 
 test('a repost keeps the category', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   await close(owner, request);
 
   const refusal = await refusalOf(repost(owner, request, movingRequest()));
@@ -84,7 +91,7 @@ test('a repost keeps the category', async () => {
 });
 
 test('only the owner reposts', async () => {
-  const { owner, request } = await openRequest();
+  const { owner, request } = await openRequest(market);
   await close(owner, request);
 
   const refusal = await refusalOf(repost(await market.person('consumer'), request));

@@ -8,10 +8,10 @@ import { noticesOf, offerOn, post, requestWithOffers } from '@naranhi/domain/tes
 import { verificationApi } from '@naranhi/domain/verification/api';
 import { expect, test } from 'vitest';
 
-import { grantRole } from '../../src/accounts/accounts.actions';
 import { revokeVerification } from '../../src/verification/verification.actions';
 import { transact } from '../../src/work';
 import { market } from '../support/market';
+import { operator } from '../support/operator';
 import { outcomesOf, refusalOf } from '../support/refusals';
 import { connect } from '../support/sockets';
 
@@ -39,13 +39,20 @@ test('a professional has no application until they apply', async () => {
   expect(await seller.call(verificationApi.mine)).toEqual({ latest: null });
 });
 
-test("an application joins the moderators' queue with its licence", async () => {
+test("an application joins the moderators' queue", async () => {
   const { id, moderator } = await pendingApplication();
 
-  const [queued] = await queueOf(moderator);
+  expect(await queueOf(moderator)).toMatchObject([
+    { id, ...business, applicant: { role: 'phone_seller' } },
+  ]);
+});
 
-  expect(queued).toMatchObject({ id, ...business, applicant: { role: 'phone_seller' } });
-  expect((await moderator.http.get(queued.licenceImageUrl)).status).toBe(200);
+test("a moderator can open an application's licence", async () => {
+  const { moderator } = await pendingApplication();
+
+  const [{ licenceImageUrl }] = await queueOf(moderator);
+
+  expect((await moderator.http.get(licenceImageUrl)).status).toBe(200);
 });
 
 test("a new application refreshes a moderator's open console", async () => {
@@ -248,7 +255,7 @@ test('a revoked professional can read why', async () => {
 test('an applicant who is made a moderator has no application left to approve', async () => {
   const { seller } = await pendingApplication();
 
-  await grantRole(market.deps, seller.id, 'moderator');
+  await operator('grant-role', seller.email, 'moderator');
 
   expect(await queueOf(seller)).toEqual([]);
 });
