@@ -90,6 +90,8 @@ test('a photo can be removed from the composer', async () => {
   await tap('Community', 'tab');
   await tap('Write a post');
   await tap('Add photos');
+  await screen.findByText('Photos 1 / 5');
+  await screen.findByRole('button', { name: 'Publish', disabled: false });
 
   await tap('Remove photo 1');
 
