@@ -56,7 +56,7 @@ export function NoteBox({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { columnGap: 12, rowGap: 2 },
-  label: { flexGrow: 1, flexBasis: '30%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   value: { marginLeft: 'auto' },
   tile: { flex: 1, alignSelf: 'stretch', gap: 2, padding: 16, borderRadius: radius.card },
   note: {
