@@ -69,6 +69,19 @@ test('an agent opens a cluster on the map, and sends an offer from a pin', async
   await phone.sees('Waiting for an answer.');
 });
 
+test('the map keeps its pins when the connection drops', async ({ market, openPhone }) => {
+  await post(await market.person('consumer'), sellRequest({ price: 850_000_000 }));
+  const phone = await openPhone(await market.person('agent'));
+  await phone.tap('Browse', 'tab');
+  await phone.tap('Map', 'tab');
+  await phone.sees('₩850M');
+
+  phone.network.cut();
+
+  await phone.sees('Could not load the requests');
+  await phone.sees('₩850M');
+});
+
 test('a seeker goes from a match to a selected direct offer', async ({ market, openPhone }) => {
   const seeker = await market.person('consumer');
   const seller = await market.person('consumer');
