@@ -10,6 +10,7 @@ import type { Core, Dependencies } from '../dependencies';
 import { countCall, type RateLimit, tooManyCalls } from '../rateLimits/rateLimits.actions';
 import { transact } from '../work';
 import { codeMessage } from './codeMessage';
+import type { CodeRecord } from './codes.repository';
 
 // Korean carriers put many phones behind one address, so the tight limit goes by contact.
 const CODES_BY_ADDRESS: RateLimit = { name: 'codes by address', calls: 500, per: 5 * MINUTE };
@@ -20,16 +21,10 @@ export async function sendCode(
   { contact, language, address }: { contact: string; language: Language; address: string },
 ): Promise<void> {
   await countCall(deps, CODES_BY_ADDRESS, address);
-  await countCall(deps, CODES_BY_CONTACT, contact);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hashes = hashesOf(deps, contact, code);
-  await transact(deps, async ({ codes, now }) => {
-    const record = { ...hashes, triesLeft: CODE_TRIES, sentAt: now };
-    if (await codes.replace(record, after(now, -CODE_RESEND_DELAY))) return;
-    const last = await codes.lock(hashes.contactHash);
-    throw tooManyCalls(now, after(last?.sentAt ?? now, CODE_RESEND_DELAY));
-  });
+  await storeCode(deps, contact, { ...hashes, triesLeft: CODE_TRIES, sentAt: deps.clock.now() });
 
   try {
     const { subject, text } = codeMessage(code, language);
@@ -41,6 +36,19 @@ export async function sendCode(
     await deps.database.codes.remove(hashes.contactHash);
     throw new Refusal('code_not_sent');
   }
+}
+
+async function storeCode(deps: Dependencies, contact: string, code: CodeRecord): Promise<void> {
+  const { codes } = deps.database;
+  const tooRecent = after(code.sentAt, -CODE_RESEND_DELAY);
+  const waitFor = ({ sentAt }: CodeRecord): Refusal =>
+    tooManyCalls(code.sentAt, after(sentAt, CODE_RESEND_DELAY));
+
+  // Asking too soon sends nothing, so it must not use up the contact's codes for the hour.
+  const last = await codes.lock(code.contactHash);
+  if (last && last.sentAt > tooRecent) throw waitFor(last);
+  await countCall(deps, CODES_BY_CONTACT, contact);
+  if (!(await codes.replace(code, tooRecent))) throw waitFor(code);
 }
 
 /** Uses up the contact's code, or refuses under `field`. */

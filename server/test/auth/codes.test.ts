@@ -93,6 +93,13 @@ test('a new code ends the old one', async () => {
   expect(await refusalOf(verify(oldCode))).toMatchObject({ code: 'wrong_code' });
 });
 
+test("asking too soon does not use up a number's codes", async () => {
+  for (let taps = 0; taps < 10; taps++) await outcomesOf([ask()]);
+  market.clock.advance(MINUTE);
+
+  await expect(ask()).resolves.toBeDefined();
+});
+
 test('one number gets ten codes an hour', async () => {
   for (let sent = 0; sent < 10; sent++) {
     await ask();
