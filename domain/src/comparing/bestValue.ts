@@ -3,7 +3,7 @@ import type { RequestTerms } from '../requests/request';
 import { type Direction, isEstimate, isStanding } from './ranking';
 
 /** One offer's amount in one row of a comparison. */
-export interface Entry {
+interface Entry {
   offer: Offer;
   amountKrw: number;
 }

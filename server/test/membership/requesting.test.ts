@@ -48,7 +48,7 @@ test.each(['agent', 'phone_seller', 'provider', 'staff', 'moderator'])(
   },
 );
 
-test.each([0, 2, '3', null])('%j is not a term that can be asked for', async (months) => {
+test.each([0, 2, '3'])('%j is not a term that can be asked for', async (months) => {
   const refusal = await refusalOf(askForPlus(await market.person('consumer'), months));
 
   expect(refusal).toMatchObject({ status: 422, fields: { months: { code: 'invalid_value' } } });

@@ -30,7 +30,7 @@ test('a message reaches a party on the other process', async () => {
   await expect.poll(heard).toEqual(['토요일에 가도 될까요?']);
 });
 
-test('so does a message too large for one PostgreSQL notification', async () => {
+test('a message too large for one PostgreSQL notification reaches the other process', async () => {
   const { say, heard } = await chatAcrossProcesses();
   // JSON spends six bytes on each of these.
   const body = '\u0001'.repeat(MAX_BODY_LENGTH);

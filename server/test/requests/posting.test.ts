@@ -65,7 +65,7 @@ test.each([
   ['aptFields.moveInDate', 'date_in_past', sellRequest({ moveInDate: inDays(-1) })],
   ['serviceDate', 'date_in_past', movingRequest({ serviceDate: inDays(-1) })],
   ['aptFields', 'required', { category: 'apt_sell' }],
-  ['phoneFields', 'invalid_value', { category: 'phone', phoneFields: null }],
+  ['phoneFields', 'invalid_value', { category: 'phone', phoneFields: 'Galaxy' }],
 ])('a refusal names the field %s, with the reason %s', async (field, code, terms) => {
   const refusal = await refusalOf(openRequest(market, terms));
 

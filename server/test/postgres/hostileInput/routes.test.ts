@@ -70,9 +70,8 @@ async function faultsOf(endpoint, spoil) {
     const spoilt = spoil(call);
     const rightful = await rightfulCaller(endpoint, call);
     for (const caller of callersOf(endpoint)) {
-      for (const changes of caller === rightful
-        ? spoilt
-        : fc.sample(fc.constantFrom(...spoilt), 3)) {
+      const share = caller === rightful ? spoilt : fc.sample(fc.constantFrom(...spoilt), 3);
+      for (const changes of share) {
         const status = await send(endpoint, { ...call, ...changes, caller });
         if (status >= 500) faults.push(JSON.stringify(changes).slice(0, 600));
       }
