@@ -2,7 +2,7 @@ import type { BrokerageCase, CaseSummary } from '@naranhi/domain/brokerage/case'
 import type { QueueChoice, QueueCounts } from '@naranhi/domain/brokerage/queue';
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE, queryClient } from '../api/cache';
+import { MINE } from '../api/cache';
 import {
   claimCase,
   fetchCase,
@@ -18,7 +18,7 @@ import {
   tickItem,
   writeNote,
 } from '../services/brokerage.service';
-import { useChange } from './useChange';
+import { useCachedChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 const keyOf = (id: string): QueryKey => [MINE, 'case', id];
@@ -35,53 +35,42 @@ export function useCaseCounts(): UseQueryResult<QueueCounts> {
   return useQuery({ queryKey: [MINE, 'caseCounts'], queryFn: fetchQueueCounts });
 }
 
-/** Every change answers with the case, so the tracker shows it without waiting for a refresh. */
-function useCaseChange<Args extends unknown[]>(
-  change: (...args: Args) => Promise<BrokerageCase>,
-): typeof change {
-  return useChange(async (...args) => {
-    const changed = await change(...args);
-    queryClient.setQueryData(keyOf(changed.id), changed);
-    return changed;
-  });
-}
-
 export function useHandOver(): typeof handOver {
-  return useCaseChange(handOver);
+  return useCachedChange(handOver, keyOf);
 }
 
 export function useClaimCase(): typeof claimCase {
-  return useCaseChange(claimCase);
+  return useCachedChange(claimCase, keyOf);
 }
 
 export function useReleaseCase(): typeof releaseCase {
-  return useCaseChange(releaseCase);
+  return useCachedChange(releaseCase, keyOf);
 }
 
 export function useTakeOverCase(): typeof takeOverCase {
-  return useCaseChange(takeOverCase);
+  return useCachedChange(takeOverCase, keyOf);
 }
 
 export function useMoveCase(): typeof moveCase {
-  return useCaseChange(moveCase);
+  return useCachedChange(moveCase, keyOf);
 }
 
 export function useScheduleVisit(): typeof scheduleVisit {
-  return useCaseChange(scheduleVisit);
+  return useCachedChange(scheduleVisit, keyOf);
 }
 
 export function useSettleVisit(): typeof settleVisit {
-  return useCaseChange(settleVisit);
+  return useCachedChange(settleVisit, keyOf);
 }
 
 export function usePlanDates(): typeof planDates {
-  return useCaseChange(planDates);
+  return useCachedChange(planDates, keyOf);
 }
 
 export function useTickItem(): typeof tickItem {
-  return useCaseChange(tickItem);
+  return useCachedChange(tickItem, keyOf);
 }
 
 export function useWriteNote(): typeof writeNote {
-  return useCaseChange(writeNote);
+  return useCachedChange(writeNote, keyOf);
 }

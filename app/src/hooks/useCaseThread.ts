@@ -1,7 +1,5 @@
 import type { Thread } from '@naranhi/domain/brokerage/case';
 import type { CaseMessage } from '@naranhi/domain/brokerage/thread';
-import type { Side } from '@naranhi/domain/deals/deal';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { MINE } from '../api/cache';
@@ -10,17 +8,14 @@ import {
   markCaseThreadRead,
   writeInCaseThread,
 } from '../services/brokerage.service';
-import { readDraft } from '../stores/drafts.store';
 import { useChange } from './useChange';
-import { useDraftText } from './useDraftText';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInView } from './useIsInView';
 import { type Pages, usePages } from './usePages';
 
 /** Newest first. The thread is marked read for as long as it is on screen. */
 export function useCaseThread(caseId: string, { side, unreadCount }: Thread): Pages<CaseMessage> {
   const markRead = useChange(markCaseThreadRead);
-  const isFocused = useIsFocused();
-  const isBeingRead = useIsInForeground() && isFocused;
+  const isInView = useIsInView();
   const messages = usePages([MINE, 'caseThread', caseId, side], (cursor) =>
     fetchCaseThread(caseId, side, cursor),
   );
@@ -28,29 +23,12 @@ export function useCaseThread(caseId: string, { side, unreadCount }: Thread): Pa
 
   useEffect(() => {
     // If this fails, the count stays until the thread is next opened.
-    if (isBeingRead && newestId && unreadCount > 0) markRead(caseId, side).catch(() => {});
-  }, [markRead, caseId, side, newestId, unreadCount, isBeingRead]);
+    if (isInView && newestId && unreadCount > 0) markRead(caseId, side).catch(() => {});
+  }, [markRead, caseId, side, newestId, unreadCount, isInView]);
 
   return messages;
 }
 
-interface CaseMessageDraft {
-  text: string;
-  setText(text: string): void;
-  send(): Promise<void>;
-}
-
-/** A message stays in its box until the server has it, so one that fails is there to send again. */
-export function useCaseMessageDraft(caseId: string, side: Side): CaseMessageDraft {
-  const key = `case.${caseId}.thread.${side}`;
-  const { text, setText, idempotencyKey } = useDraftText(key);
-  const write = useChange(writeInCaseThread);
-
-  async function send(): Promise<void> {
-    await write(caseId, { side, body: text }, idempotencyKey);
-    const wasEditedMeanwhile = readDraft(key)?.idempotencyKey !== idempotencyKey;
-    if (!wasEditedMeanwhile) setText('');
-  }
-
-  return { text, setText, send };
+export function useWriteInCaseThread(): typeof writeInCaseThread {
+  return useChange(writeInCaseThread);
 }

@@ -8,6 +8,7 @@ import {
   fetchUnreadCount,
   markNotificationsRead,
 } from '../services/notifications.service';
+import { useIsInView } from './useIsInView';
 import { type Pages, usePages } from './usePages';
 
 export function useUnreadCount(): number {
@@ -18,14 +19,15 @@ export function useUnreadCount(): number {
 export function useInbox(): { notifications: Pages<Notification>; newIds: string[] } {
   const notifications = usePages([MINE, 'notifications'], fetchNotifications);
   const [newIds, setNewIds] = useState<string[]>([]);
+  const isInView = useIsInView();
 
   useEffect(() => {
     const unread = notifications.data?.filter(({ isRead }) => !isRead) ?? [];
-    if (!unread[0]) return;
+    if (!isInView || !unread[0]) return;
     setNewIds((ids) => [...ids, ...unread.map(({ id }) => id)]);
     // If this fails, they are still unread next time.
     markNotificationsRead(unread[0].createdAt).then(refreshMine, () => {});
-  }, [notifications.data]);
+  }, [notifications.data, isInView]);
 
   return { notifications, newIds };
 }

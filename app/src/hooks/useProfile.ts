@@ -4,13 +4,15 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { MINE } from '../api/cache';
 import { changeContact, deleteAccount, fetchActivity, rename } from '../services/profile.service';
 import { useChange } from './useChange';
+import { useFeedChange } from './usePosts';
 
 export function useActivity(): UseQueryResult<Activity> {
   return useQuery({ queryKey: [MINE, 'activity'], queryFn: fetchActivity });
 }
 
+/** Listed posts carry their author's nickname. */
 export function useRename(): typeof rename {
-  return useChange(rename);
+  return useFeedChange(rename);
 }
 
 export function useChangeContact(): typeof changeContact {

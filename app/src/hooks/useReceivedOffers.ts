@@ -1,11 +1,10 @@
 import type { ReceivedOffer } from '@naranhi/domain/offers/offer';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { MINE, refreshMine } from '../api/cache';
 import { fetchReceivedOffers, markOffersSeen } from '../services/receivedOffers.service';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInView } from './useIsInView';
 
 /** All the offers on one of the user's requests, oldest first. */
 export function useReceivedOffers(requestId: string): UseQueryResult<ReceivedOffer[]> {
@@ -21,8 +20,7 @@ export function useReceivedOffers(requestId: string): UseQueryResult<ReceivedOff
  * the screen is open, so that the marks do not vanish before they are read.
  */
 export function useNewOfferMarks(requestId: string, offers: ReceivedOffer[]): ReadonlySet<string> {
-  const isFocused = useIsFocused();
-  const isInView = useIsInForeground() && isFocused;
+  const isInView = useIsInView();
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set());
 
   const unseen = offers.filter(({ isNew }) => isNew);

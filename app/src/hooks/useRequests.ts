@@ -3,7 +3,7 @@ import { statusAt } from '@naranhi/domain/requests/lifeCycle';
 import type { OwnRequest } from '@naranhi/domain/requests/request';
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE, queryClient } from '../api/cache';
+import { MINE } from '../api/cache';
 import {
   closeRequest,
   editRequest,
@@ -12,7 +12,7 @@ import {
   postRequest,
 } from '../services/requests.service';
 import { both, type Loading } from '../utils/loading';
-import { useChange } from './useChange';
+import { useCachedChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 export function useMyRequests(state?: 'open' | 'past'): Pages<OwnRequest> {
@@ -49,24 +49,13 @@ export function useOwnRequest(id: string): UseQueryResult<OwnRequest> {
 }
 
 export function usePostRequest(): typeof postRequest {
-  return useRequestChange(postRequest);
+  return useCachedChange(postRequest, keyOf);
 }
 
 export function useEditRequest(): typeof editRequest {
-  return useRequestChange(editRequest);
+  return useCachedChange(editRequest, keyOf);
 }
 
 export function useCloseRequest(): typeof closeRequest {
-  return useRequestChange(closeRequest);
-}
-
-/** Caches the reply, so that the next screen opens on the request as it now is. */
-function useRequestChange<Args extends unknown[]>(
-  change: (...args: Args) => Promise<OwnRequest>,
-): (...args: Args) => Promise<OwnRequest> {
-  return useChange(async (...args: Args) => {
-    const request = await change(...args);
-    queryClient.setQueryData(keyOf(request.id), request);
-    return request;
-  });
+  return useCachedChange(closeRequest, keyOf);
 }

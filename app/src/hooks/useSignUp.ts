@@ -2,6 +2,7 @@ import type { Newcomer, SignUpInput } from '@naranhi/domain/accounts/account';
 import type { Business } from '@naranhi/domain/verification/verification';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { isRefusal } from '../api/failures';
 import type { LocalPhoto } from '../device/photoPicker';
 import { useWords } from '../i18n/words';
 import { fetchProvenContact } from '../services/account.service';
@@ -28,7 +29,9 @@ export function useSignUp(): (input: SignUpInput, licence?: Licence) => Promise<
   async function tryToApply({ business, photo }: Licence): Promise<void> {
     try {
       await apply(business, photo);
-    } catch {
+    } catch (failure) {
+      // An earlier try got this far.
+      if (isRefusal(failure, 'already_applied')) return;
       applicationDraft.save(business);
       showToast(t('signUp.licenceNotSent'), 'error');
     }

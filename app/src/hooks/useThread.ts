@@ -1,6 +1,5 @@
 import type { Message } from '@naranhi/domain/chat/message';
 import { completeUpTo, mergeMessages } from '@naranhi/domain/chat/thread';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -13,7 +12,7 @@ import {
 } from '../services/chat.service';
 import { forgetUnsent } from '../stores/unsent.store';
 import { MY_DEALS } from './useDeals';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInView } from './useIsInView';
 import { useOnConnect } from './useServerEvent';
 import { useUserId } from './useSession';
 
@@ -68,8 +67,7 @@ export function useThread(chatId: string): Thread {
   const last = messages.data?.at(-1);
   // Sending a message marks the thread as read up to there.
   const seqToMark = last?.senderId === userId ? undefined : last?.seq;
-  const isFocused = useIsFocused();
-  const isBeingRead = useIsInForeground() && isFocused;
+  const isInView = useIsInView();
 
   // Joining comes first, so that nothing falls between the fetch and the live events.
   useOnConnect(() =>
@@ -81,10 +79,10 @@ export function useThread(chatId: string): Thread {
 
   useEffect(() => {
     // If this fails, the deal keeps its unread count until the thread is next read.
-    if (isBeingRead && seqToMark) {
+    if (isInView && seqToMark) {
       markChatRead(chatId, seqToMark).then(refreshUnreadCounts, () => {});
     }
-  }, [chatId, seqToMark, isBeingRead]);
+  }, [chatId, seqToMark, isInView]);
 
   const loadEarlier = async (): Promise<Message[]> =>
     addToThread(chatId, await fetchMessagesBefore(chatId, firstSeq));

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { commentOn, report, writtenPost } from '@naranhi/domain/test/community/steps';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { nanoid } from 'nanoid/non-secure';
@@ -56,6 +58,20 @@ test('an edited post shows its new body', async () => {
   await tap('Save changes');
 
   expect(await screen.findByText('고친 내용')).toBeVisible();
+});
+
+test('a new nickname shows in the feed', async () => {
+  const { author, post } = await aWrittenPost();
+  const nickname = `이웃${randomInt(1_000_000)}`;
+  await searchFor(post, author);
+  await tap('Profile', 'tab');
+  await tap(/^Name and nickname/);
+
+  await type('Nickname', nickname);
+  await tap('Save');
+  await tap('Community', 'tab');
+
+  expect(await screen.findByText(nickname)).toBeVisible();
 });
 
 test('an edited comment shows its new words', async () => {

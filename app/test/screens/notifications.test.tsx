@@ -1,3 +1,4 @@
+import { notificationsApi } from '@naranhi/domain/notifications/api';
 import { offerOn, requestWithOffers, select } from '@naranhi/domain/test/steps';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -83,6 +84,20 @@ test("opening the inbox clears the bell's count", async () => {
   await tap('Back');
 
   expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+});
+
+test('news stays unread while another screen covers the inbox', async () => {
+  const { owner, request } = await requestWithOffers(market);
+  await openConnected(owner);
+  await tap(/^Notifications/);
+  await tap(/New offer/);
+
+  const { alias } = await offerOn(request, await market.person('phone_seller'));
+  await screen.findByText(new RegExp(`^${alias} sent`), { includeHiddenElements: true });
+
+  await waitFor(async () =>
+    expect(await owner.call(notificationsApi.unread)).toEqual({ count: 1 }),
+  );
 });
 
 test('an entry in the inbox opens its screen', async () => {

@@ -4,7 +4,8 @@ import { MAX_BODY_LENGTH } from '@naranhi/domain/chat/message';
 import type { ReactElement } from 'react';
 
 import { Composer } from '../../components/ui/Composer';
-import { useCaseMessageDraft } from '../../hooks/useCaseThread';
+import { useWriteInCaseThread } from '../../hooks/useCaseThread';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWords } from '../../i18n/words';
 
@@ -16,10 +17,18 @@ interface Props {
 
 export function CaseComposer({ summary, thread, onSent }: Props): ReactElement {
   const { t, alias } = useWords();
-  const { text, setText, send } = useCaseMessageDraft(summary.id, thread.side);
+  const isOnline = useIsOnline();
+  const write = useWriteInCaseThread();
+  const { side } = thread;
+  const { text, setText, sendWith } = useDraftText(`case.${summary.id}.thread.${side}`);
   const placeholder = isStaffSeat(summary.seat)
     ? t('brokerage.thread.writeToParty', { alias: alias(thread.alias) })
     : t('brokerage.thread.writeToStaff');
+
+  async function send(): Promise<void> {
+    await sendWith((body, key) => write(summary.id, { side, body }, key));
+    onSent?.();
+  }
 
   return (
     <Composer
@@ -27,8 +36,8 @@ export function CaseComposer({ summary, thread, onSent }: Props): ReactElement {
       text={text}
       onChangeText={setText}
       maxLength={MAX_BODY_LENGTH}
-      cannotSend={!useIsOnline()}
-      onSend={() => send().then(onSent)}
+      cannotSend={!isOnline}
+      onSend={send}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_COMMENT_LENGTH } from '@naranhi/domain/community/post';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 
 import { Composer } from '../../components/ui/Composer';
 import { useWriteComment } from '../../hooks/useComments';
@@ -11,16 +11,10 @@ export function CommentComposer(props: { postId: string; onSent(): void }): Reac
   const { t } = useWords();
   const isOnline = useIsOnline();
   const writeComment = useWriteComment();
-  const { text, setText, idempotencyKey } = useDraftText(`comment:${props.postId}`);
-  const latestText = useRef(text);
-  useEffect(() => {
-    latestText.current = text;
-  }, [text]);
+  const { text, setText, sendWith } = useDraftText(`comment.${props.postId}`);
 
   async function send(): Promise<void> {
-    await writeComment(props.postId, text, idempotencyKey);
-    // Whatever was typed while the comment was on its way stays.
-    setText(latestText.current.replace(text, ''));
+    await sendWith((body, key) => writeComment(props.postId, body, key));
     props.onSent();
   }
 
