@@ -35,20 +35,23 @@ export async function startPreview({
   panel,
 }: PreviewOptions = {}): Promise<{ url: string; stop(): Promise<void> }> {
   const config = await Metro.loadConfig({ config: resolve('../preview/metro.config.cjs') });
-  const quiet = { ...config, reporter: { update() {} } };
-  const metro = await Metro.createConnectMiddleware(quiet, { watch: isLive });
+  const bundlePath = `/dev/preview/index.bundle?platform=web&minify=false&dev=${isLive}`;
+  // The page asks for the bundle, and for its hot updates, by one short name.
+  const rewriteRequestUrl = (url: string): string => url.replace(/\/app\.js(\?.*)?$/, bundlePath);
+  const metro = await Metro.createConnectMiddleware(
+    { ...config, server: { ...config.server, rewriteRequestUrl }, reporter: { update() {} } },
+    { watch: isLive },
+  );
 
   const app = express();
   for (const [path, folder] of Object.entries(STATIC_FOLDERS))
     app.use(path, express.static(folder));
   app.get('/preview.json', (_request, response) => response.json(panel));
-  app.get('/app.js', (_request, response) =>
-    response.redirect(`/dev/preview/index.bundle?platform=web&minify=false&dev=${isLive}`),
-  );
   app.use(metro.middleware);
 
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
+  if (isLive) metro.attachHmrServer(server);
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   const bundle = await fetch(`${url}/app.js`);
