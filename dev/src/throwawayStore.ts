@@ -6,7 +6,7 @@ import { pino } from 'pino';
 import { createThrowawayDatabase } from './localDatabase';
 
 /** A database for one file of tests. */
-export interface ThrowawayStore {
+interface ThrowawayStore {
   database: Database;
   empty(): Promise<void>;
   close(): Promise<void>;

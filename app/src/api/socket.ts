@@ -7,7 +7,7 @@ import { freshAccessToken, refreshTokens } from './client';
 import { noteAnswer, recheckConnection } from './connection';
 
 type Listeners = { [Name in keyof ServerEvents]: (payload: ServerEvents[Name]) => void };
-export type AppSocket = Socket<Listeners, ClientEvents>;
+type AppSocket = Socket<Listeners, ClientEvents>;
 
 let current: AppSocket | undefined;
 
