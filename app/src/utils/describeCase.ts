@@ -6,7 +6,8 @@ import { type Instant, seoulDay } from '@naranhi/domain/common/time';
 import type { Transaction } from '@naranhi/domain/fees/fees';
 
 import type { Words } from '../i18n/words';
-import { describePrice, dotted } from './describeRequest';
+import { describePrice } from './describeRequest';
+import { dotted } from './dotted';
 
 /** Ticking and writing are done in place. Every other action has a button. */
 export type ButtonAction = Exclude<CaseAction, 'tick' | 'write'>;

@@ -5,6 +5,7 @@ import type { Category, RequestTerms } from '@naranhi/domain/requests/request';
 
 import type { IconName } from '../components/ui/Icon';
 import type { Words } from '../i18n/words';
+import { dotted } from './dotted';
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
   apt_sell: 'home-export-outline',
@@ -15,7 +16,7 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
 };
 
 /** A request in a card's worth of words. Only apartments have a price. */
-export interface RequestDescription {
+interface RequestDescription {
   icon: IconName;
   title: string;
   detail: string;
@@ -90,9 +91,4 @@ export function describePrice(
   { won }: Words,
 ): string {
   return monthlyRentKrw === undefined ? won(priceKrw) : `${won(priceKrw)} / ${won(monthlyRentKrw)}`;
-}
-
-/** Joins the parts that are there with middle dots. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

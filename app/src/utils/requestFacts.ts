@@ -8,7 +8,7 @@ import { describeCapacity } from './describeRequest';
 /** A term that the request leaves open has no value. */
 type Fact = [label: string, value: string | undefined];
 
-export function factsOf(request: RequestTerms, words: Words): Fact[] {
+export function requestFacts(request: RequestTerms, words: Words): Fact[] {
   const { t, weekday } = words;
   switch (request.category) {
     case 'apt_sell':

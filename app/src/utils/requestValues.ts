@@ -1,5 +1,6 @@
 // Between what the request form holds and what the API takes.
 import type { Day } from '@naranhi/domain/common/time';
+import type { PickedPlace } from '@naranhi/domain/places/picking';
 import type { AptFields, Method } from '@naranhi/domain/requests/apartment';
 import {
   type Carrier,
@@ -9,7 +10,6 @@ import {
 } from '@naranhi/domain/requests/phone';
 import type { Category, RequestTerms } from '@naranhi/domain/requests/request';
 
-import type { PickedPlace } from '../components/places/PlacePicker';
 import { numberFrom, orAbsent, typedWon, wonFrom } from './typed';
 
 /** Each category's form shows some of these, and the rest are never sent. */

@@ -41,13 +41,23 @@ test('a wrong code is refused under its field', async () => {
   expect(await screen.findByText('That code is not right.')).toBeVisible();
 });
 
-test('the right code opens the app, and puts the tokens in the keychain', async () => {
-  const { keychain } = await openApp();
-
+async function signIn() {
+  const device = await openApp();
   await type('Code', await askForCode(await market.person('consumer')));
   await tap('Continue');
+  return device;
+}
+
+test('the right code opens the app', async () => {
+  await signIn();
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('signing in puts the tokens in the keychain', async () => {
+  const { keychain } = await signIn();
+  await screen.findByRole('tab', { name: 'Home' });
+
   expect(await keychain.read()).toHaveProperty('refreshToken');
 });
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBusyPress } from '../../hooks/useBusyPress';
 import { useWords } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Tick } from '../ui/Toggles';

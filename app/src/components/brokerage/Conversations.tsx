@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
 import { describeCorrespondent } from '../../utils/describeCase';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Button } from '../ui/Button';
 import { NoteBox } from '../ui/Facts';
 import { SectionHead } from '../ui/Headers';

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
 import { describeDue } from '../../utils/describeCase';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { LinkLabel } from '../ui/LinkLabel';

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWords, type Words } from '../../i18n/words';
 import { colors } from '../../theme/colors';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Card } from '../ui/Card';
 import { IconDisc } from '../ui/Icon';
 import { Row, Stack } from '../ui/Stack';

@@ -1,11 +1,10 @@
-import { statusAt } from '@naranhi/domain/requests/lifeCycle';
 import type { ListedRequest } from '@naranhi/domain/requests/request';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import { RequestHeadline } from '../requests/RequestHeadline';
-import { RequestStatusBadge } from '../requests/StatusBadges';
+import { TimeLeft } from '../requests/TimeLeft';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Divider, Row } from '../ui/Stack';
@@ -19,9 +18,8 @@ interface Props {
 }
 
 export function ListingCard({ listing, onPress, children }: Props): ReactElement {
-  const { t, alias, ago, span } = useWords();
+  const { t, alias, ago } = useWords();
   const now = useNow();
-  const status = statusAt(listing, now);
 
   return (
     <Card onPress={onPress}>
@@ -37,11 +35,7 @@ export function ListingCard({ listing, onPress, children }: Props): ReactElement
           <Text step="small">{t('market.offers', { count: listing.offerCount })}</Text>
           {listing.myOffer && <Badge tone="info" icon="check" label={t('browse.offered')} />}
         </Row>
-        {status === 'open' ? (
-          <Text step="caption">{t('common.timeLeft', { span: span(now, listing.expiresAt) })}</Text>
-        ) : (
-          <RequestStatusBadge status={status} />
-        )}
+        <TimeLeft request={listing} now={now} />
       </Row>
     </Card>
   );

@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
 import { Badge } from '../ui/Badge';
-import { Bubble } from '../ui/Bubble';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Bubble } from './Bubble';
 
 interface Props {
   body: string;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { Outbox } from '../../hooks/useOutbox';
 import { useWords } from '../../i18n/words';
-import { Bubble } from '../ui/Bubble';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Bubble } from './Bubble';
 
 /** The end of a thread: what the server has not confirmed. */
 export function UnsentRows({ outbox }: { outbox: Outbox }): ReactElement {

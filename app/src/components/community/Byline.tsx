@@ -3,7 +3,7 @@ import type { Writing } from '@naranhi/domain/community/post';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useWords, type Words } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Avatar } from './Avatar';

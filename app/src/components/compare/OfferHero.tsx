@@ -2,7 +2,8 @@ import type { OfferDetail } from '@naranhi/domain/offers/offer';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { describeRequest, dotted } from '../../utils/describeRequest';
+import { describeRequest } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

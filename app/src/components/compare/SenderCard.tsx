@@ -5,7 +5,7 @@ import type { OfferStatus } from '@naranhi/domain/offers/status';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { OfferStatusBadge } from '../requests/StatusBadges';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
 import { agreedPrice, otherParty } from '../../utils/describeDeal';
-import { describeRequest, dotted } from '../../utils/describeRequest';
+import { describeRequest } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/Facts';
 import { Divider, Stack } from '../ui/Stack';

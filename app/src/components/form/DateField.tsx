@@ -29,6 +29,7 @@ export function DateField<Values extends FieldValues>(props: Props<Values>): Rea
   const [isPicking, setIsPicking] = useState(false);
   const today = seoulDay(useNow());
   const day: Day = field.value;
+  const likeliest = day || today;
   const shown = day ? weekday(day) : t('common.chooseDate');
 
   function open(): void {
@@ -64,7 +65,7 @@ export function DateField<Values extends FieldValues>(props: Props<Values>): Rea
       {isPicking && (
         <DatePicker
           title={label}
-          value={earliest && earliest > (day || today) ? earliest : day || today}
+          value={earliest && earliest > likeliest ? earliest : likeliest}
           earliest={earliest}
           latest={latest}
           onPick={pick}

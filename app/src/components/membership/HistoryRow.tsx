@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
 import type { Tone } from '../../theme/colors';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { NoteBox } from '../ui/Facts';
 import { IconDisc, type IconName } from '../ui/Icon';
 import { Row, Stack } from '../ui/Stack';

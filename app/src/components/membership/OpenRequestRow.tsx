@@ -3,7 +3,8 @@ import type { OwnRequest } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { describeRequest, dotted } from '../../utils/describeRequest';
+import { describeRequest } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Button } from '../ui/Button';
 import { IconDisc } from '../ui/Icon';
 import { Row, Stack } from '../ui/Stack';

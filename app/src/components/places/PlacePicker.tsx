@@ -24,8 +24,6 @@ import { PlaceSearchButton } from './PlaceSearchButton';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 import { usePlaceScene } from './usePlaceScene';
 
-export type { PickedPlace };
-
 interface Props {
   purpose: 'sell' | 'find';
   place: PickedPlace | null;

@@ -2,7 +2,7 @@ import type { PickedPlace } from '@naranhi/domain/places/picking';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { fieldBox } from '../form/Field';
 import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/Stack';

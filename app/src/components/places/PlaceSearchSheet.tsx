@@ -6,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 
 import { gazetteer } from '../../config/seoul';
 import { useWords, type Words } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Input } from '../form/Input';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';

@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Divider, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { RequestHeadline } from './RequestHeadline';
-import { RequestStatusBadge } from './StatusBadges';
+import { TimeLeft } from './TimeLeft';
 
 interface Props {
   request: OwnRequest;
@@ -18,8 +18,7 @@ interface Props {
 }
 
 export function RequestCard({ request, now, onPress }: Props): ReactElement {
-  const { t, won, span } = useWords();
-  const status = statusAt(request, now);
+  const { t, won } = useWords();
   const { lowestOfferKrw, newOfferCount } = request;
   const showsLowest = lowestOfferKrw !== null && !isApartment(request);
 
@@ -33,15 +32,11 @@ export function RequestCard({ request, now, onPress }: Props): ReactElement {
       <Row spread wrap>
         <Row>
           <Text step="strong">{t('market.offers', { count: request.offerCount })}</Text>
-          {status === 'open' && newOfferCount > 0 && (
+          {statusAt(request, now) === 'open' && newOfferCount > 0 && (
             <Badge tone="accent" label={t('home.newOffers', { count: newOfferCount })} />
           )}
         </Row>
-        {status === 'open' ? (
-          <Text step="caption">{t('common.timeLeft', { span: span(now, request.expiresAt) })}</Text>
-        ) : (
-          <RequestStatusBadge status={status} />
-        )}
+        <TimeLeft request={request} now={now} />
       </Row>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { RequestTerms } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { factsOf } from '../../utils/requestFacts';
+import { requestFacts } from '../../utils/requestFacts';
 import { FactRow, NoteBox } from '../ui/Facts';
 import { Stack } from '../ui/Stack';
 
@@ -10,7 +10,7 @@ import { Stack } from '../ui/Stack';
 export function RequestFacts({ request }: { request: RequestTerms }): ReactElement {
   return (
     <Stack gap={10}>
-      {factsOf(request, useWords()).map(
+      {requestFacts(request, useWords()).map(
         ([label, value]) => value && <FactRow key={label} label={label} value={value} />,
       )}
       {request.notes !== '' && <NoteBox text={request.notes} />}

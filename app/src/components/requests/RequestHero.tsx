@@ -4,7 +4,8 @@ import type { RequestSummary } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { describeRequest, dotted } from '../../utils/describeRequest';
+import { describeRequest } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { LargeAmount } from '../ui/LargeAmount';

@@ -1,11 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
-import { GUTTER } from '../../theme/shape';
-import { Row } from './Stack';
-import { Text } from './Text';
 
 /** Two towers side by side, drawn on a grid of 32. */
 export function BrandMark({ size }: { size: number }): ReactElement {
@@ -37,20 +33,6 @@ function Tower({ floors, unit }: { floors: number; unit: number }): ReactElement
   );
 }
 
-/** The mark and the name, in place of a title. */
-export function BrandHeader({ children }: { children?: ReactNode }): ReactElement {
-  const { t } = useWords();
-  return (
-    <Row style={styles.header}>
-      <BrandMark size={32} />
-      <Text grow role="heading" step="section">
-        {t('common.appName')}
-      </Text>
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
@@ -60,5 +42,4 @@ const styles = StyleSheet.create({
   },
   tower: { backgroundColor: colors.heading },
   window: { backgroundColor: colors.accent },
-  header: { minHeight: 64, paddingHorizontal: GUTTER },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { GUTTER } from '../../theme/shape';
+import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
 import { LinkLabel } from './LinkLabel';
 import { Row } from './Stack';
@@ -23,6 +24,20 @@ export function RootHeader({ title, children }: Props): ReactElement {
     <Row style={styles.root}>
       <Text grow role="heading" step="pageTitle" numberOfLines={1} adjustsFontSizeToFit>
         {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** The mark and the name, in place of a title. */
+export function BrandHeader({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Row style={styles.root}>
+      <BrandMark size={32} />
+      <Text grow role="heading" step="section">
+        {t('common.appName')}
       </Text>
       {children}
     </Row>

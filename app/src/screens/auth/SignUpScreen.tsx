@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { BrandHeader } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { BrandHeader } from '../../components/ui/Headers';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useSignOut } from '../../hooks/useSession';

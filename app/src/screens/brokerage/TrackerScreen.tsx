@@ -22,8 +22,8 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ButtonAction, SheetAction } from '../../utils/describeCase';
-import { dotted } from '../../utils/describeRequest';
-import { ActionSheet } from './ActionSheet';
+import { dotted } from '../../utils/dotted';
+import { CaseActionSheet } from './CaseActionSheet';
 import { CaseComposer } from './CaseComposer';
 import { Visits } from './Visits';
 
@@ -88,7 +88,11 @@ export function TrackerScreen({ navigation, route }: ScreenProps<'Tracker'>): Re
               )
             )}
             {sheet && (
-              <ActionSheet action={sheet} summary={brokerageCase} onClose={() => setSheet(null)} />
+              <CaseActionSheet
+                action={sheet}
+                summary={brokerageCase}
+                onClose={() => setSheet(null)}
+              />
             )}
           </>
         )}

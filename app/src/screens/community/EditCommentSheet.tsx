@@ -18,7 +18,7 @@ export function EditCommentSheet({ comment, onClose }: Props): ReactElement {
   const editComment = useEditComment();
   const form = useEntryForm({
     initial: { body: comment.body },
-    draftKey: `editComment:${comment.id}`,
+    draftKey: `editComment.${comment.id}`,
     schema: commentInput,
     send: ({ body }) => editComment(comment.id, body).then(onClose),
   });

@@ -9,7 +9,8 @@ import { Button } from '../../components/ui/Button';
 import { useMyDeals } from '../../hooks/useDeals';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import { useWords } from '../../i18n/words';
-import { describeRequest, dotted } from '../../utils/describeRequest';
+import { describeRequest } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 
 interface Props {
   form: EntryForm<PostValues>;

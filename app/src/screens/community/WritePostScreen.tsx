@@ -49,7 +49,7 @@ function EditedPost({ id }: { id: string }): ReactElement {
       {(post) => (
         <PostForm
           initial={valuesOf(post)}
-          draftKey={`editPost:${id}`}
+          draftKey={`editPost.${id}`}
           submitLabel={t('community.save')}
           send={(input) => editPost(id, input).then(() => leave(StackActions.pop()))}
         />

@@ -8,7 +8,7 @@ import { OfferFigures } from '../../components/compare/OfferFigures';
 import { OfferHero } from '../../components/compare/OfferHero';
 import { SenderCard } from '../../components/compare/SenderCard';
 import { FACT_NAMES } from '../../components/compare/wording/fact';
-import { factsOf } from '../../components/compare/wording/offerFacts';
+import { offerFacts } from '../../components/compare/wording/offerFacts';
 import { Body } from '../../components/ui/Body';
 import { Card } from '../../components/ui/Card';
 import { PushedHeader, SectionHead } from '../../components/ui/Headers';
@@ -65,7 +65,7 @@ function Details({ offer, onRefresh }: DetailsProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { request, isMine } = offer;
-  const facts = factsOf(request, offer, words);
+  const facts = offerFacts(request, offer, words);
   // The other figures are already shown with their arithmetic.
   const termNames = FACT_NAMES.filter((name) => name === 'commission' || !facts[name]?.figure);
 

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { FactList } from '../../components/compare/FactList';
 import { Points } from '../../components/compare/Points';
 import { MAIN_AMOUNTS } from '../../components/compare/wording/fact';
-import { factsOf } from '../../components/compare/wording/offerFacts';
+import { offerFacts } from '../../components/compare/wording/offerFacts';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -33,7 +33,7 @@ interface Props {
 export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactElement {
   const words = useWords();
   const { t, explain } = words;
-  const leaveScreen = useLeaveScreen();
+  const leave = useLeaveScreen();
   const now = useNow();
   const isOnline = useIsOnline();
   const selectOffer = useSelectOffer();
@@ -43,7 +43,7 @@ export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactE
     try {
       const deal = await selectOffer(offer.id);
       onClose();
-      leaveScreen(StackActions.replace('DealRoom', { id: deal.id }));
+      leave(StackActions.replace('DealRoom', { id: deal.id }));
     } catch (error) {
       setFailure(error);
     }
@@ -66,7 +66,7 @@ export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactE
     <Sheet title={t('requestDetail.selecting.title', { alias })} onClose={onClose}>
       <Card look="flat">
         <Text step="strong">{describeRequest(request, words).title}</Text>
-        <FactList facts={factsOf(request, offer, words, ratePct)} names={MAIN_AMOUNTS} />
+        <FactList facts={offerFacts(request, offer, words, ratePct)} names={MAIN_AMOUNTS} />
       </Card>
       <Points
         points={[

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Body } from '../../components/ui/Body';
-import { BrandHeader } from '../../components/ui/BrandMark';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { BrandHeader } from '../../components/ui/Headers';
 import { Screen } from '../../components/ui/Screen';
 import { Stack } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/words';

@@ -23,7 +23,7 @@ export function DecisionSheet({ decision, target, onClose }: Props): ReactElemen
       title={t(`moderation.decisions.${wording}.title`)}
       detail={t(`moderation.decisions.${wording}.detail`)}
       confirmLabel={t(`moderation.decisions.${wording}.action`)}
-      draftKey={`${decision}:${target.targetId}`}
+      draftKey={`${decision}.${target.targetId}`}
       onConfirm={(reason) => actions[decision]({ ...target, reason })}
       onClose={onClose}
     />

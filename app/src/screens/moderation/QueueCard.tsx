@@ -15,7 +15,7 @@ import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useDismissReports, useRestore } from '../../hooks/useModeration';
 import { useWords } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { DecisionSheet } from './DecisionSheet';
 import { SanctionMenu } from './SanctionMenu';
 

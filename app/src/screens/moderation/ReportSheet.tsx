@@ -20,7 +20,7 @@ export function ReportSheet({ onClose, ...target }: Target & { onClose(): void }
   const sendReport = useSendReport();
   const form = useEntryForm({
     initial: { reason: '' },
-    draftKey: `report:${target.targetId}`,
+    draftKey: `report.${target.targetId}`,
     schema: reasonInput,
     async send({ reason }, idempotencyKey) {
       await sendReport({ ...target, reason }, idempotencyKey);

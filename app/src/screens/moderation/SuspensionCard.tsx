@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { NoteBox } from '../../components/ui/Facts';
 import { useLiftSuspension } from '../../hooks/useModeration';
 import { useWords } from '../../i18n/words';
-import { dotted } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 
 export function SuspensionCard(props: { suspension: Suspension; now: Instant }): ReactElement {
   const { id, nickname, role, reason, createdAt } = props.suspension;

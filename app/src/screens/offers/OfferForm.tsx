@@ -40,7 +40,7 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
 
   const form = useEntryForm({
     initial: valuesOf(startingTerms ?? {}, request.version),
-    draftKey: `offer:${request.id}`,
+    draftKey: `offer.${request.id}`,
     schema: offerInput,
     toInput: (values) => inputOf(values, context),
     check: (values) => refusalOfTerms(inputOf(values, context), context),

@@ -26,7 +26,7 @@ export function ChangeContactScreen({ route }: ScreenProps<'ChangeContact'>): Re
   const changeContact = useChangeContact();
   const form = useEntryForm({
     initial: { contact: '', code: '' },
-    draftKey: `changeContact:${kind}`,
+    draftKey: `changeContact.${kind}`,
     schema: contactProof,
     toInput: ({ contact, code }) => ({ [kind]: contact, code }),
     fieldOf: { [kind]: 'contact' },

@@ -56,7 +56,7 @@ export function VerificationQueue(): ReactElement {
           title={rejecting.businessName}
           detail={t('verification.rejectDetail')}
           confirmLabel={t('verification.reject')}
-          draftKey={`rejectApplication:${rejecting.id}`}
+          draftKey={`rejectApplication.${rejecting.id}`}
           onConfirm={(reason) => reject(rejecting.id, reason)}
           onClose={() => setRejecting(undefined)}
         />

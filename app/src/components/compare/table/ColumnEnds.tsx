@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords, type Words } from '../../../i18n/words';
-import { dotted } from '../../../utils/describeRequest';
+import { dotted } from '../../../utils/dotted';
 import { OfferStatusBadge } from '../../requests/StatusBadges';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';

@@ -11,7 +11,7 @@ import { type OfferTerms, TIMES_OF_DAY } from '@naranhi/domain/offers/offer';
 import type { ApartmentTerms } from '@naranhi/domain/requests/request';
 
 import type { Words } from '../../../i18n/words';
-import { dotted } from '../../../utils/describeRequest';
+import { dotted } from '../../../utils/dotted';
 import { amountFact, type Fact, type Facts, figureFact } from './fact';
 
 export function apartmentFacts(request: ApartmentTerms, terms: OfferTerms, words: Words): Facts {

@@ -4,7 +4,7 @@ import type { RequestTerms } from '@naranhi/domain/requests/request';
 
 import type { Words } from '../../../i18n/words';
 import { type Fact, FACT_NAMES, type FactName, labelOf } from './fact';
-import { factsOf } from './offerFacts';
+import { offerFacts } from './offerFacts';
 
 /** One term across all the compared offers. */
 export interface ComparisonRow {
@@ -30,7 +30,7 @@ export function comparisonOf(
 ): ComparisonRow[] {
   const columns = offers.map((offer) => ({
     offer,
-    facts: factsOf(request, offer, words, ratePct),
+    facts: offerFacts(request, offer, words, ratePct),
   }));
   return FACT_NAMES.filter((name) => columns.some(({ facts }) => facts[name])).map((name) => {
     const cells = columns.map(({ offer, facts }) => ({ offer, fact: facts[name] }));

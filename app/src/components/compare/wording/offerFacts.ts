@@ -13,7 +13,7 @@ import { apartmentFacts } from './apartmentFacts';
 import { amountFact, type Fact, type Facts, figureFact } from './fact';
 
 /** An offer's figures and terms, worded once for the comparison, its detail and the select sheet. */
-export function factsOf(
+export function offerFacts(
   request: RequestTerms,
   offer: Offer,
   words: Words,

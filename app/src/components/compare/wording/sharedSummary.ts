@@ -3,9 +3,10 @@ import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 
 import type { Words } from '../../../i18n/words';
-import { describeRequest, dotted } from '../../../utils/describeRequest';
+import { describeRequest } from '../../../utils/describeRequest';
+import { dotted } from '../../../utils/dotted';
 import { labelOf, MAIN_AMOUNTS } from './fact';
-import { factsOf } from './offerFacts';
+import { offerFacts } from './offerFacts';
 import { readingOf } from './reading';
 
 /** Aliases and amounts only: nothing that a sender wrote, and no address or floor. */
@@ -16,7 +17,7 @@ export function sharedSummary(
   ratePct: number,
 ): string {
   const paragraphOn = (offer: Offer): string => {
-    const facts = factsOf(request, offer, words, ratePct);
+    const facts = offerFacts(request, offer, words, ratePct);
     const lines = MAIN_AMOUNTS.flatMap((name) => {
       const fact = facts[name];
       return fact ? `${labelOf(name, words)}: ${fact.text}` : [];

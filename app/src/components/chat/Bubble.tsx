@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
-import { Stack } from './Stack';
-import { Text } from './Text';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 interface Props {
   text: string;

@@ -14,7 +14,7 @@ import type { CaseSheetProps } from './sheetProps';
 import { VisitSheet } from './VisitSheet';
 
 /** Asks for whatever an action needs, and carries it out. */
-export function ActionSheet(props: CaseSheetProps & { action: SheetAction }): ReactElement {
+export function CaseActionSheet(props: CaseSheetProps & { action: SheetAction }): ReactElement {
   const { action, onClose } = props;
   const words = useWords();
   const { t } = words;
