@@ -25,7 +25,7 @@ test('a socket with too many events waiting has the next refused at once', async
   expect(answer).toMatchObject({ ok: false, error: { code: 'too_many_calls' } });
 });
 
-test('it is served again as soon as one has been answered', async () => {
+test('a full socket is served again as soon as one event has been answered', async () => {
   const { join, hold, first } = await fullSocket();
   hold.release();
   await first;

@@ -16,6 +16,14 @@ const askForCode = ({ visitor }, contact) =>
 const verify = ({ visitor }, body) => visitor.call(authApi.verify, { body });
 
 describe('by e-mail', () => {
+  test('the mail goes from MAIL_FROM to the address given', async () => {
+    const { mails, settings } = await startMailServer();
+
+    await askForCode(await startServer(settings), { email });
+
+    expect(mails).toMatchObject([{ from: 'codes@naranhi.example', to: email }]);
+  });
+
   test('a code sent through SMTP signs its reader in', async () => {
     const { mails, settings } = await startMailServer();
     const server = await startServer(settings);
@@ -23,7 +31,6 @@ describe('by e-mail', () => {
 
     const tokens = await verify(server, { email, code: codeIn(mails[0]) });
 
-    expect(mails).toMatchObject([{ from: 'codes@naranhi.example', to: email }]);
     expect(tokens).toHaveProperty('accessToken');
   });
 
@@ -35,14 +42,21 @@ describe('by e-mail', () => {
 });
 
 describe('by phone', () => {
-  test('a code sent through the SMS gateway, to the number in E.164, signs its reader in', async () => {
+  test('the gateway is given the number in E.164', async () => {
+    const { messages, settings } = await startSmsGateway();
+
+    await askForCode(await startServer(settings), { phone });
+
+    expect(messages).toEqual([{ to: '+821023456789', text: expect.any(String) }]);
+  });
+
+  test('a code sent through the SMS gateway signs its reader in', async () => {
     const { messages, settings } = await startSmsGateway();
     const server = await startServer(settings);
     await askForCode(server, { phone });
 
     const tokens = await verify(server, { phone, code: codeIn(messages[0]) });
 
-    expect(messages).toEqual([{ to: '+821023456789', text: expect.any(String) }]);
     expect(tokens).toHaveProperty('accessToken');
   });
 

@@ -33,7 +33,7 @@ test('a call in flight is answered before the server stops', async () => {
   expect(outcome).toMatchObject({ offer: { priceKrw: 600_000 }, exitCode: 0 });
 });
 
-test("that call's event still reaches an app on another process", async () => {
+test('the event of a call in flight still reaches an app on another process', async () => {
   const [leaving, staying] = await Promise.all([startServer(), startServer()]);
   const owner = await staying.person('consumer');
   const socket = await staying.connect(owner);
