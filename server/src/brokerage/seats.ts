@@ -20,6 +20,11 @@ export function seatOf(record: CaseRecord, user: User): Seat {
   return record.staffId === user.id ? 'assignee' : 'colleague';
 }
 
+/** Only live cases go back to the queue, so an ended one can name someone who is no longer staff. */
+export async function hasAssigneeLeft(work: Work, { staffId }: CaseRecord): Promise<boolean> {
+  return staffId !== null && (await work.users.find(staffId))?.role !== 'staff';
+}
+
 export async function aliasOf(work: Work, record: CaseRecord, userId: string): Promise<string> {
   return partyOf(record, userId)?.alias ?? `Staff #${await work.cases.staffNumberOf(userId)}`;
 }

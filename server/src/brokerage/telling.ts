@@ -2,7 +2,7 @@ import type { Notice } from '@naranhi/domain/notifications/notification';
 
 import type { Work } from '../work';
 import type { CaseRecord } from './caseRecord';
-import { consumersOf } from './seats';
+import { consumersOf, hasAssigneeLeft } from './seats';
 
 /** It names aliases, stages and dates, and never carries a fee or anything that somebody wrote. */
 export type CaseNotice = Pick<Notice, 'kind' | 'values'>;
@@ -22,8 +22,9 @@ export function consumerIdsOf(record: CaseRecord): string[] {
 }
 
 /** The assignee, or every staff member while the case has none. */
-export async function staffIdsOf(work: Work, { staffId }: CaseRecord): Promise<string[]> {
-  return staffId ? [staffId] : work.users.idsWithRole('staff');
+export async function staffIdsOf(work: Work, record: CaseRecord): Promise<string[]> {
+  if (record.staffId && !(await hasAssigneeLeft(work, record))) return [record.staffId];
+  return work.users.idsWithRole('staff');
 }
 
 /** Has the open screens of staff, and of these parties, read the case again. */

@@ -10,7 +10,7 @@ import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import type { CaseParty, CaseRecord } from './caseRecord';
 import { enforceLifeCycle, saveCase } from './changing';
-import { aliasOf, threadsOpenTo } from './seats';
+import { aliasOf, hasAssigneeLeft, threadsOpenTo } from './seats';
 import { refreshScreens, staffIdsOf, tell } from './telling';
 
 type Reader = keyof CaseParty['unread'];
@@ -49,8 +49,9 @@ export function writeInThread(
 
       const reader = isFromParty ? 'byStaff' : 'byParty';
       await setUnread(work, record, party, reader, party.unread[reader] + 1);
-      // One notification stands for a whole run of unread messages.
-      if (party.unread[reader] > 0) return;
+      // One notification stands for a run of unread messages, unless nobody is left to end the run.
+      const hasReaderLeft = isFromParty && (await hasAssigneeLeft(work, record));
+      if (party.unread[reader] > 0 && !hasReaderLeft) return;
       const readerIds = isFromParty ? await staffIdsOf(work, record) : [party.userId];
       tell(work, record, readerIds, { kind: 'case_message', values: { alias } });
     });
