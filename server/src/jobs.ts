@@ -12,9 +12,9 @@ import { forgetOldCalls } from './rateLimits/rateLimits.actions';
 import { expireRequests } from './requests/expiry.actions';
 import { removeUnusedUploads } from './uploads/uploads.actions';
 
-/** Timed work. Each is safe to run at any moment, and in several processes at once. */
-export type Job = (deps: Dependencies) => Promise<void>;
+type Job = (deps: Dependencies) => Promise<void>;
 
+/** Timed work. Each is safe to run at any moment, and in several processes at once. */
 export const JOBS: Job[] = [
   expireRequests,
   sendCaseReminders,

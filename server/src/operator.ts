@@ -18,7 +18,8 @@ const sharing = await shareEvents(io, databaseUrl, log);
 
 const core = { database: postgresDatabase(pool), clock: systemClock, events: sharing.events };
 const { succeeded, output } = await runCommand(core, process.argv.slice(2));
-(succeeded ? console.log : console.error)(output);
+if (succeeded) console.log(output);
+else console.error(output);
 process.exitCode = succeeded ? 0 : 1;
 
 await pool.end();

@@ -20,6 +20,8 @@ export interface Work extends Repositories {
     name: Name,
     payload: ServerEvents[Name],
   ): void;
+  /** Has their open screens read again, for a change that is not worth a notification. */
+  refresh(audience: Audience): void;
   disconnect(audience: Audience): void;
 }
 
@@ -35,6 +37,7 @@ export async function transact<Result>(
       ...repositories,
       now: clock.now(),
       announce: (...event) => afterCommit.push(() => events.emit(...event)),
+      refresh: (audience) => work.announce(audience, 'mine:changed', {}),
       disconnect: (audience) => afterCommit.push(() => events.disconnect(audience)),
       notify(userId, notice) {
         const record = { id: randomUUID(), userId, notice, isRead: false, createdAt: work.now };

@@ -1,5 +1,11 @@
-import { seoulMoment } from '@naranhi/domain/brokerage/visits';
-import { addDays, after, type Day, MINUTE, seoulDay } from '@naranhi/domain/common/time';
+import {
+  addDays,
+  after,
+  type Day,
+  MINUTE,
+  seoulDay,
+  seoulMoment,
+} from '@naranhi/domain/common/time';
 
 import type { MovableClock } from '../standIns/movableClock';
 

@@ -1,8 +1,7 @@
-import { addDays, type Day, type Instant, seoulDay } from '../common/time';
+import { addDays, type Day, type Instant, seoulDay, seoulMoment } from '../common/time';
 import { type ChecklistEntry, checklistOf, type Doer, itemsInHand } from './checklist';
 import type { Item, Progress } from './progress';
 import { isLive } from './stages';
-import { seoulMoment } from './visits';
 
 /** Something that somebody has yet to do. */
 export interface Task {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { Refusal } from '../api/refusal';
-import { type Day, day, type Instant, instant, seoulDay } from '../common/time';
+import { type Day, day, type Instant, instant, seoulDay, seoulMoment } from '../common/time';
 import type { Progress } from './progress';
 
 const MAX_SCHEDULED_VISITS = 10;
@@ -12,10 +12,6 @@ export type VisitInput = z.output<typeof visitInput>;
 
 export const visitOutcome = z.object({ at: instant, outcome: z.enum(['held', 'called_off']) });
 export type VisitOutcome = z.output<typeof visitOutcome>;
-
-export function seoulMoment(date: Day, time: string): Instant {
-  return new Date(`${date}T${time}:00+09:00`).toISOString();
-}
 
 export function refusalOfVisit(
   { visits }: Progress,

@@ -34,6 +34,11 @@ export function seoulTime(moment: Instant): string {
   return after(moment, SEOUL_OFFSET).slice(11, 16);
 }
 
+/** The moment at which Seoul's clocks show `HH:MM` on that day. */
+export function seoulMoment(date: Day, time: string): Instant {
+  return new Date(`${date}T${time}:00+09:00`).toISOString();
+}
+
 export function addDays(start: Day, days: number): Day {
   return after(start, days * DAY).slice(0, 10);
 }

@@ -3,7 +3,7 @@ import { parseInput } from '@naranhi/domain/api/validation';
 import { z } from 'zod';
 
 import { type Command, userNamed } from '../operator/command';
-import { grantRole } from './accounts.actions';
+import { grantRole } from './roles.actions';
 
 const grant = z.object({ role: z.enum(CONSOLE_ROLES) });
 

@@ -1,8 +1,8 @@
 import { accountsApi } from '@naranhi/domain/accounts/api';
 
 import { type Route, route } from '../http/route';
-import { signUp } from './accounts.actions';
 import { accountView, newcomerView } from './accounts.views';
+import { signUp } from './signUp.actions';
 
 export const accountRoutes: Route[] = [
   route(accountsApi.me, ({ clock }, { session, user }) =>

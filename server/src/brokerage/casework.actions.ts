@@ -9,11 +9,10 @@ import {
   changesOfOutcome,
   refusalOfOutcome,
   refusalOfVisit,
-  seoulMoment,
   type VisitInput,
   type VisitOutcome,
 } from '@naranhi/domain/brokerage/visits';
-import { seoulDay } from '@naranhi/domain/common/time';
+import { seoulDay, seoulMoment } from '@naranhi/domain/common/time';
 
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';

@@ -5,6 +5,7 @@ import type { CaseEvent, NoteInput } from '@naranhi/domain/brokerage/history';
 import { type CaseAction, refusalTo } from '@naranhi/domain/brokerage/lifeCycle';
 
 import type { User } from '../accounts/users.repository';
+import type { DealRecord } from '../deals/deals.repository';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import type { CaseRecord } from './caseRecord';
@@ -52,4 +53,19 @@ export async function addToHistory(
   const byAlias = await aliasOf(work, record, byId);
   await work.caseHistory.add(record.id, { event, byAlias, text, isInternal, createdAt: work.now });
   refreshScreens(work, isInternal ? [] : record.parties);
+}
+
+/** Copies the case's stage to its locked deal, and announces it. Gives the deal as it then is. */
+export async function publishStage(
+  work: Work,
+  deal: DealRecord,
+  { id, stage, parties }: CaseRecord,
+): Promise<DealRecord> {
+  const linked = { ...deal, brokerage: stage !== 'cancelled', brokerageCase: { id, stage } };
+  await work.deals.save(linked);
+
+  const news = { caseId: id, dealId: deal.id, stage };
+  work.announce({ role: 'staff' }, 'brokerage:stage', news);
+  for (const { userId } of parties) work.announce({ userId }, 'brokerage:stage', news);
+  return linked;
 }

@@ -11,7 +11,8 @@ import { staffIdsOf, tell } from './telling';
 export async function leaveCasesOf(work: Work, userId: string): Promise<void> {
   for (const record of await work.cases.lockAllOf(userId)) {
     const party = partyOf(record, userId);
-    await (party ? removeParty(work, record, party) : unassign(work, record, userId));
+    if (party) await removeParty(work, record, party);
+    else await unassign(work, record, userId);
   }
 }
 

@@ -20,8 +20,7 @@ import { asParty } from '../deals/parties';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import type { CaseParty, CaseRecord } from './caseRecord';
-import { addToHistory, saveCase } from './changing';
-import { publishStage } from './moving.actions';
+import { addToHistory, publishStage, saveCase } from './changing';
 import { readCase } from './reading.actions';
 import { staffIdsOf, tell } from './telling';
 
@@ -42,7 +41,8 @@ export function handOver(
 
       const agreed = agreedTransaction(request, deal.offerTerms);
       const quote = quoteFor(agreed, (await work.settings.read()).brokerageSharePct);
-      if ((quotedFeeKrw ?? quote.feeKrw) !== quote.feeKrw) throw new Refusal('quote_changed');
+      const sawAnotherFee = quotedFeeKrw !== undefined && quotedFeeKrw !== quote.feeKrw;
+      if (sawAnotherFee) throw new Refusal('quote_changed');
 
       await openCase(work, deal, {
         id,

@@ -18,7 +18,7 @@ import { markCancelled, markCompleted } from '../deals/outcomes';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import type { CaseRecord } from './caseRecord';
-import { addToHistory, saveCase } from './changing';
+import { addToHistory, publishStage, saveCase } from './changing';
 import { assign } from './holding.actions';
 import { readCase } from './reading.actions';
 import { seatOf } from './seats';
@@ -50,21 +50,6 @@ export async function cancelCaseOf(work: Work, deal: DealRecord, party: User): P
   const record = found(deal.brokerageCase && (await work.cases.lock(deal.brokerageCase.id)));
   const cancelled = await makeMove(work, record, party, { from: record.stage, to: 'cancelled' });
   return publishStage(work, deal, cancelled);
-}
-
-/** Copies the case's stage to its locked deal, and announces it. Gives the deal as it then is. */
-export async function publishStage(
-  work: Work,
-  deal: DealRecord,
-  { id, stage, parties }: CaseRecord,
-): Promise<DealRecord> {
-  const linked = { ...deal, brokerage: stage !== 'cancelled', brokerageCase: { id, stage } };
-  await work.deals.save(linked);
-
-  const news = { caseId: id, dealId: deal.id, stage };
-  work.announce({ role: 'staff' }, 'brokerage:stage', news);
-  for (const { userId } of parties) work.announce({ userId }, 'brokerage:stage', news);
-  return linked;
 }
 
 async function makeMove(

@@ -1,5 +1,6 @@
 import { Refusal } from '@naranhi/domain/api/refusal';
 import { isStaffSeat, type Seat } from '@naranhi/domain/brokerage/lifeCycle';
+import { writeAlias } from '@naranhi/domain/offers/alias';
 
 import type { User } from '../accounts/users.repository';
 import type { Work } from '../work';
@@ -26,7 +27,8 @@ export async function hasAssigneeLeft(work: Work, { staffId }: CaseRecord): Prom
 }
 
 export async function aliasOf(work: Work, record: CaseRecord, userId: string): Promise<string> {
-  return partyOf(record, userId)?.alias ?? `Staff #${await work.cases.staffNumberOf(userId)}`;
+  const party = partyOf(record, userId);
+  return party ? party.alias : writeAlias('Staff', await work.cases.staffNumberOf(userId));
 }
 
 /** The parties who take part. An agent whose place the platform took only looks on. */

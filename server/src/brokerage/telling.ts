@@ -29,6 +29,6 @@ export async function staffIdsOf(work: Work, record: CaseRecord): Promise<string
 
 /** Has the open screens of staff, and of these parties, read the case again. */
 export function refreshScreens(work: Work, parties: { userId: string }[]): void {
-  work.announce({ role: 'staff' }, 'mine:changed', {});
-  for (const { userId } of parties) work.announce({ userId }, 'mine:changed', {});
+  work.refresh({ role: 'staff' });
+  for (const { userId } of parties) work.refresh({ userId });
 }

@@ -39,13 +39,12 @@ export function sendMessage(core: Core, sender: User, input: MessageInput): Prom
 }
 
 export async function listMessages(
-  core: Core,
+  { database: { deals, messages } }: Core,
   user: User,
   chatId: string,
   { after, before = Infinity, limit }: MessagesQuery,
 ): Promise<Page<Message>> {
-  const { lastSeq } = await joinChat(core, user, chatId);
-  const { messages } = core.database;
+  const { lastSeq } = asParty(user, await deals.findByChat(chatId)).deal;
 
   if (after !== undefined) {
     const last = Math.min(after + limit, lastSeq);

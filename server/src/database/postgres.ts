@@ -6,7 +6,7 @@ import { type Database, type Repositories, repositoriesOver } from './repositori
 const DEADLOCK = '40P01';
 
 export function postgresDatabase(pool: pg.Pool): Database {
-  async function attempt<Result>(work: (it: Repositories) => Promise<Result>): Promise<Result> {
+  async function runOnce<Result>(work: (it: Repositories) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
     try {
       await client.query('BEGIN');
@@ -27,8 +27,8 @@ export function postgresDatabase(pool: pg.Pool): Database {
     // Actions lock in one order: user, request, deal, case. Those that reach across many rows,
     // such as deleting an account, can still meet, and PostgreSQL then undoes one of the two.
     transaction: (work) =>
-      attempt(work).catch((error: unknown) => {
-        if (error instanceof pg.DatabaseError && error.code === DEADLOCK) return attempt(work);
+      runOnce(work).catch((error: unknown) => {
+        if (error instanceof pg.DatabaseError && error.code === DEADLOCK) return runOnce(work);
         throw error;
       }),
 

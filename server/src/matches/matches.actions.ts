@@ -6,7 +6,7 @@ import { isApartment } from '@naranhi/domain/requests/request';
 import type { User } from '../accounts/users.repository';
 import { readPage } from '../database/paging';
 import type { Core } from '../dependencies';
-import { ownedBy } from '../requests/reading.actions';
+import { ownedBy } from '../requests/access';
 import type { MatchSearch } from './matches.repository';
 import { matchView } from './matches.views';
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { allowances, tierAt } from '@naranhi/domain/membership/tiers';
 import { type NoticeKind, subjectOf } from '@naranhi/domain/notifications/notification';
 import { refusalOfPastDate } from '@naranhi/domain/requests/lifeCycle';
 
 import type { User } from '../accounts/users.repository';
 import type { Dependencies } from '../dependencies';
-import { openRequest } from '../requests/posting.actions';
+import { allowanceOf, openRequest } from '../requests/posting.actions';
 import type { RequestRecord } from '../requests/requests.repository';
 import { transact, type Work } from '../work';
 
@@ -40,7 +39,7 @@ async function repostOrSayWhyNot(work: Work, owner: User, original: RequestRecor
   const tell = (kind: NoticeKind, id: string): void =>
     work.notify(owner.id, { kind, link: { to: 'request', id }, subject: subjectOf(terms) });
 
-  const allowance = allowances(await work.settings.read())[tierAt(owner.plusUntil, work.now)];
+  const allowance = await allowanceOf(work, owner);
   if (!allowance.autoRepost) return tell('auto_repost_plus_ended', original.id);
   if (refusalOfPastDate(terms, work.now)) return tell('auto_repost_date_passed', original.id);
 

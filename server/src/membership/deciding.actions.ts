@@ -6,8 +6,7 @@ import { tierAt } from '@naranhi/domain/membership/tiers';
 import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
-import { recordLapse } from './ending.actions';
-import { recordChange } from './history.actions';
+import { recordChange, recordLapse } from './history.actions';
 
 export function grantRequest(core: Core, staff: User, id: string, months: PlusTerm): Promise<void> {
   return transact(core, async (work) => {

@@ -1,11 +1,10 @@
 import { found, Refusal } from '@naranhi/domain/api/refusal';
-import type { Instant } from '@naranhi/domain/common/time';
 import { tierAt } from '@naranhi/domain/membership/tiers';
 
 import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
-import { transact, type Work } from '../work';
+import { transact } from '../work';
 import { recordChange } from './history.actions';
 import { withdrawPending } from './requesting.actions';
 
@@ -28,9 +27,4 @@ export function revokePlus(core: Core, userId: string): Promise<void> {
     await recordChange(work, userId, { kind: 'revoked' });
     work.notify(userId, { kind: 'plus_ended', link: { to: 'membership' } });
   });
-}
-
-/** A lapse is dated when it happened, however much later it is noticed. */
-export function recordLapse(work: Work, userId: string, endedAt: Instant): Promise<void> {
-  return recordChange(work, userId, { kind: 'lapsed' }, { createdAt: endedAt });
 }

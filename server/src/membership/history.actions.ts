@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Instant } from '@naranhi/domain/common/time';
 import type { MembershipChange } from '@naranhi/domain/membership/membership';
 
 import type { Work } from '../work';
@@ -16,6 +17,11 @@ export async function recordChange(
   }: Partial<Pick<HistoryRecord, 'staffId' | 'createdAt'>> = {},
 ): Promise<void> {
   await work.memberships.addHistory({ id: randomUUID(), userId, change, staffId, createdAt });
-  work.announce({ userId }, 'mine:changed', {});
-  work.announce({ role: 'staff' }, 'mine:changed', {});
+  work.refresh({ userId });
+  work.refresh({ role: 'staff' });
+}
+
+/** A lapse is dated when it happened, however much later it is noticed. */
+export function recordLapse(work: Work, userId: string, endedAt: Instant): Promise<void> {
+  return recordChange(work, userId, { kind: 'lapsed' }, { createdAt: endedAt });
 }

@@ -4,7 +4,7 @@ import { tierAt } from '@naranhi/domain/membership/tiers';
 
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
-import { recordLapse } from './ending.actions';
+import { recordLapse } from './history.actions';
 
 /** Tells each member once that Plus is about to end, and once that it has. */
 export async function remindOfPlusEnding(core: Core): Promise<void> {

@@ -13,7 +13,6 @@ import { endRequest } from '../requests/ending.actions';
 import type { RequestRecord } from '../requests/requests.repository';
 import { transact, type Work } from '../work';
 import { hide, restoreIfHidden } from './hiding.actions';
-import { refreshQueue } from './queue.actions';
 import type { Resolution } from './reports.repository';
 
 type LockedTarget = LockedWriting | LockedOffer | { request: RequestRecord };
@@ -34,7 +33,7 @@ async function resolve(
   const locked = await lockTarget(work, moderator, target);
   const resolution = { outcome, moderatorId: moderator.id, resolvedAt: work.now };
   const resolved = await work.reports.resolveOpen(target.targetId, resolution);
-  refreshQueue(work);
+  work.refresh({ role: 'moderator' });
   return { locked, wasReported: resolved > 0 };
 }
 

@@ -10,7 +10,6 @@ import { type LockedWriting, lockWriting } from '../community/access';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
 import { hideForReview } from './hiding.actions';
-import { refreshQueue } from './queue.actions';
 
 export function fileReport(
   core: Core,
@@ -54,7 +53,7 @@ async function addReport(
 ): Promise<void> {
   if (authorId === reporter.id) throw new Refusal('cannot_report_own');
   if (!(await work.reports.add(report, reporter.id))) throw new Refusal('already_reported');
-  refreshQueue(work);
+  work.refresh({ role: 'moderator' });
 }
 
 async function hideIfMuchReported(work: Work, locked: LockedWriting): Promise<void> {

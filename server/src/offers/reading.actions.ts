@@ -7,7 +7,7 @@ import type { OfferDetail, ReceivedOffer } from '@naranhi/domain/offers/offer';
 import type { User } from '../accounts/users.repository';
 import { readPage } from '../database/paging';
 import type { Core } from '../dependencies';
-import { ownedBy } from '../requests/reading.actions';
+import { ownedBy } from '../requests/access';
 import { transact } from '../work';
 import { detailView, receivedView } from './offers.views';
 

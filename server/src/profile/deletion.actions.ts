@@ -1,5 +1,5 @@
-import { leaveMarket } from '../accounts/accounts.actions';
 import { lockActor } from '../accounts/actor';
+import { leaveMarket } from '../accounts/departure.actions';
 import type { User } from '../accounts/users.repository';
 import { signOutEverywhere } from '../auth/sessions.actions';
 import { leaveCasesOf } from '../brokerage/departure.actions';

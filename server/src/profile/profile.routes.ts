@@ -5,8 +5,8 @@ import { deleteAccount } from './deletion.actions';
 import { changeContact, countActivity, rename } from './profile.actions';
 
 export const profileRoutes: Route[] = [
-  route(profileApi.activity, (core, { user }) => countActivity(core, user)),
-  route(profileApi.rename, (core, { user, body }) => rename(core, user, body)),
+  route(profileApi.activity, (deps, { user }) => countActivity(deps, user)),
+  route(profileApi.rename, (deps, { user, body }) => rename(deps, user, body)),
   route(profileApi.changeContact, (deps, { user, body }) => changeContact(deps, user, body)),
   route(profileApi.deleteAccount, (deps, { user }) => deleteAccount(deps, user)),
 ];

@@ -9,4 +9,5 @@ export const ACCOUNT_LIMITS = {
   comments: { name: 'comments by account', calls: 600, per: HOUR },
   reports: { name: 'reports by account', calls: 150, per: HOUR },
   caseMessages: { name: 'case messages by account', calls: 600, per: HOUR },
+  uploads: { name: 'uploads by account', calls: 100, per: HOUR },
 } satisfies Record<string, RateLimit>;

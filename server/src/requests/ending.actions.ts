@@ -6,7 +6,8 @@ import type { OwnRequest } from '@naranhi/domain/requests/request';
 import type { User } from '../accounts/users.repository';
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';
-import { ownedBy, readOwnRequest } from './reading.actions';
+import { ownedBy } from './access';
+import { readOwnRequest } from './reading.actions';
 import type { Ending, RequestRecord } from './requests.repository';
 
 /** Ends a locked, open request. Live offers that were not selected are declined, and their senders told. */

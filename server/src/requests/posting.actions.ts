@@ -11,7 +11,7 @@ import {
   tierAt,
 } from '@naranhi/domain/membership/tiers';
 import { subjectOf } from '@naranhi/domain/notifications/notification';
-import { drawAlias, ownerWord, readAlias } from '@naranhi/domain/offers/alias';
+import { drawAlias, ownerWord, readAlias, writeAlias } from '@naranhi/domain/offers/alias';
 import {
   refusalOfNewCategory,
   refusalOfPastDate,
@@ -27,7 +27,8 @@ import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import type { Core } from '../dependencies';
 import { announceMatches } from '../matches/announcing.actions';
 import { transact, type Work } from '../work';
-import { ownedBy, readOwnRequest } from './reading.actions';
+import { ownedBy } from './access';
+import { readOwnRequest } from './reading.actions';
 import type { RequestRecord } from './requests.repository';
 
 export function postRequest(
@@ -107,7 +108,7 @@ export function editRequest(
     }
 
     // A buyer who now wants to rent keeps the number, and becomes a tenant.
-    const ownerAlias = `${ownerWord(terms)} #${readAlias(request.ownerAlias).number}`;
+    const ownerAlias = writeAlias(ownerWord(terms), readAlias(request.ownerAlias).number);
     // Saving the same terms again must not turn away an offer that is being written.
     const version = request.version + (isDeepStrictEqual(terms, request.terms) ? 0 : 1);
     const edited = { ...request, terms, autoRepost, ownerAlias, version };
@@ -117,6 +118,6 @@ export function editRequest(
   });
 }
 
-async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
+export async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
   return allowances(await settings.read())[tierAt(owner.plusUntil, now)];
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@naranhi/domain/api/page';
-import { enforce, found, Refusal } from '@naranhi/domain/api/refusal';
+import { enforce, found } from '@naranhi/domain/api/refusal';
 import type { Instant } from '@naranhi/domain/common/time';
 import { categoriesAnsweredBy, refusalToSee } from '@naranhi/domain/offers/eligibility';
 import type { MyRequestsQuery } from '@naranhi/domain/requests/api';
@@ -11,16 +11,7 @@ import { readPage } from '../database/paging';
 import type { Core } from '../dependencies';
 import type { Work } from '../work';
 import type { ListingSearch } from './listings.repository';
-import type { RequestRecord } from './requests.repository';
 import { listedView, ownView } from './requests.views';
-
-export function ownedBy<Request extends RequestRecord>(
-  user: User,
-  request: Request | undefined,
-): Request {
-  if (request && request.ownerId !== user.id) throw new Refusal('not_request_owner');
-  return found(request);
-}
 
 export async function readOwnRequest({ requests, now }: Work, id: string): Promise<OwnRequest> {
   return ownView(found(await requests.findOwn(id)), now);

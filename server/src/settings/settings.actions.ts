@@ -8,6 +8,6 @@ import { transact } from '../work';
 export function changeSetting(core: Core, name: keyof Settings, value: number): Promise<void> {
   return transact(core, async (work) => {
     await work.settings.record({ name, value, changedAt: work.now });
-    for (const role of ROLES) work.announce({ role }, 'mine:changed', {});
+    for (const role of ROLES) work.refresh({ role });
   });
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { isProfessional } from '@naranhi/domain/accounts/roles';
 import { enforce, found, Refusal } from '@naranhi/domain/api/refusal';
-import { after, HOUR } from '@naranhi/domain/common/time';
+import { after } from '@naranhi/domain/common/time';
 import {
   type ImageSize,
   imageSize,
@@ -17,13 +17,13 @@ import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import type { Dependencies } from '../dependencies';
 import type { FileStore } from '../gateways/fileStore';
-import { countCall, type RateLimit } from '../rateLimits/rateLimits.actions';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import { redraw } from './images';
 import type { UploadForm } from './multipart';
 import type { UploadRecord } from './uploads.repository';
 
-const UPLOADS_BY_ACCOUNT: RateLimit = { name: 'uploads by account', calls: 100, per: HOUR };
 const REMOVALS_A_ROUND = 100;
 
 function fileName(id: string, size: ImageSize): string {
@@ -34,10 +34,10 @@ export async function storeUpload(
   deps: Dependencies,
   uploader: User,
   { purpose, file }: UploadForm,
-  attempt: Attempt | undefined,
+  attempt?: Attempt,
 ): Promise<Upload> {
   if (purpose === 'licence' && !isProfessional(uploader.role)) throw new Refusal('wrong_role');
-  await countCall(deps, UPLOADS_BY_ACCOUNT, uploader.id);
+  await countCall(deps, ACCOUNT_LIMITS.uploads, uploader.id);
   const images = await redraw(file);
   // The attempt knows only JSON bodies, and this one is a form.
   const bodyHash = createHash('sha256').update(purpose).update(file).digest('hex');

@@ -24,7 +24,7 @@ export function apply(
   core: Core,
   caller: User,
   input: ApplicationInput,
-  attempt: Attempt | undefined,
+  attempt?: Attempt,
 ): Promise<Verification> {
   return transact(core, async (work) => {
     const user = await lockActor(work, caller);
@@ -47,7 +47,7 @@ export function apply(
         decidedAt: null,
       });
       await work.users.save({ ...user, verification: 'pending' });
-      refreshQueue(work);
+      work.refresh({ role: 'moderator' });
     });
     return verificationView(found(await work.verifications.find(id)));
   });
@@ -82,7 +82,7 @@ export function decide(core: Core, id: string, decision: Decision): Promise<Veri
       link: { to: 'verification' },
       values: decision.reason === null ? undefined : { reason: decision.reason },
     });
-    refreshQueue(work);
+    work.refresh({ role: 'moderator' });
     return verificationView(decided);
   });
 }
@@ -116,9 +116,5 @@ export async function removeVerificationOf(work: Work, userId: string): Promise<
   if (!application) return;
   await work.verifications.remove(application.id);
   await detachUploads(work, [application.uploadId]);
-  if (application.status === 'pending') refreshQueue(work);
-}
-
-function refreshQueue(work: Work): void {
-  work.announce({ role: 'moderator' }, 'mine:changed', {});
+  if (application.status === 'pending') work.refresh({ role: 'moderator' });
 }

@@ -4,13 +4,13 @@ import { type Route, route } from '../http/route';
 import { apply, decide, listQueue, readLatest } from './verification.actions';
 
 export const verificationRoutes: Route[] = [
-  route(verificationApi.apply, (core, { user, body, attempt }) => apply(core, user, body, attempt)),
-  route(verificationApi.mine, async (core, { user }) => ({ latest: await readLatest(core, user) })),
-  route(verificationApi.queue, (core, { query }) => listQueue(core, query)),
-  route(verificationApi.approve, (core, { id }) =>
-    decide(core, id, { status: 'approved', reason: null }),
+  route(verificationApi.apply, (deps, { user, body, attempt }) => apply(deps, user, body, attempt)),
+  route(verificationApi.mine, async (deps, { user }) => ({ latest: await readLatest(deps, user) })),
+  route(verificationApi.queue, (deps, { query }) => listQueue(deps, query)),
+  route(verificationApi.approve, (deps, { id }) =>
+    decide(deps, id, { status: 'approved', reason: null }),
   ),
-  route(verificationApi.reject, (core, { id, body }) =>
-    decide(core, id, { status: 'rejected', reason: body.reason }),
+  route(verificationApi.reject, (deps, { id, body }) =>
+    decide(deps, id, { status: 'rejected', reason: body.reason }),
   ),
 ];

@@ -1,4 +1,4 @@
-import { addDays, seoulDay } from '@naranhi/domain/common/time';
+import { addDays, seoulDay, seoulMoment } from '@naranhi/domain/common/time';
 import { noticesOf } from '@naranhi/domain/test/steps';
 import { beforeEach } from 'vitest';
 
@@ -9,8 +9,7 @@ import { market } from '../support/market';
 export const dayIn = (days) => addDays(seoulDay(market.clock.now()), days);
 
 /** Moves the market's clock to this day and time in Seoul. */
-export const goTo = (day, time = '12:00') =>
-  market.clock.set(new Date(`${day}T${time}+09:00`).toISOString());
+export const goTo = (day, time = '12:00') => market.clock.set(seoulMoment(day, time));
 
 // From noon, no test runs across midnight.
 beforeEach(() => goTo(dayIn(0)));

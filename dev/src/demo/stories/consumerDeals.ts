@@ -1,7 +1,7 @@
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
-import { seoulMoment } from '@naranhi/domain/brokerage/visits';
 import { chatApi } from '@naranhi/domain/chat/api';
 import { MAN } from '@naranhi/domain/common/money';
+import { seoulMoment } from '@naranhi/domain/common/time';
 import { dealsApi } from '@naranhi/domain/deals/api';
 import type { Deal } from '@naranhi/domain/deals/deal';
 import { requestsApi } from '@naranhi/domain/requests/api';
