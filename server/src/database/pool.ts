@@ -17,8 +17,8 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     types,
     connectionTimeoutMillis: 10 * SECOND,
     statement_timeout: 10 * SECOND,
-    // Compiling a statement takes far longer than any of ours takes to run.
-    options: '-c jit=off',
+    // Compiling a statement, or starting workers for it, takes longer than ours take to run.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     // A process that hangs, or is cut off, must not hold its locks for ever.
     idle_in_transaction_session_timeout: 30 * SECOND,
     // A connection that only listens would otherwise never learn that its server has gone.

@@ -58,9 +58,9 @@ export function matchesRepository(db: Connection): MatchesRepository {
     list: (search, slice) => db.search(listingsWhere(isMatch(search), search.viewerId, slice)),
 
     async count(search) {
-      const { count } = await db.one<{ count: number }>(sql`
+      const [tally] = await db.search<{ count: number }>(sql`
         SELECT count(*) FROM listings WHERE ${isMatch(search)}`);
-      return count;
+      return tally?.count ?? 0;
     },
 
     async listOwnerIds(search) {
