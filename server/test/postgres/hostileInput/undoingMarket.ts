@@ -17,8 +17,7 @@ export async function startUndoingMarket() {
   const client = await pool.connect();
   // Reads that the server makes side by side have to take turns on one connection.
   let last;
-  const query = (...args) =>
-    (last = Promise.allSettled([last]).then(() => client.query(...args)));
+  const query = (...args) => (last = Promise.allSettled([last]).then(() => client.query(...args)));
   const repositories = repositoriesOver(connectionOver({ query }));
   const market = await startSandbox({
     database: { ...repositories, transaction: (work) => work(repositories) },
