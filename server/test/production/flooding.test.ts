@@ -18,9 +18,10 @@ async function fullSocket() {
 }
 
 test('a socket with too many events waiting has the next refused at once', async () => {
-  const { join, hold } = await fullSocket();
+  const { join, hold, first } = await fullSocket();
 
   const answer = await join().finally(hold.release);
+  await first;
 
   expect(answer).toMatchObject({ ok: false, error: { code: 'too_many_calls' } });
 });
