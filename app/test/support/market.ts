@@ -1,19 +1,21 @@
 import { clientOf } from '@naranhi/dev/client';
 
-const url = process.env.SCREEN_TEST_API_URL;
-const { http } = clientOf(url);
-
-/** The real server. All screen tests share it, so each makes its own people. */
+/** The real server. Each file of tests has its own, so that files can run side by side. */
 export const market = {
-  url,
+  url: undefined,
 
   async person(role, details) {
-    const { data } = await http.post('/dev/people', { role, details });
-    return { ...data, ...clientOf(url, () => data.tokens.accessToken) };
+    const { data } = await clientOf(market.url).http.post('/dev/people', { role, details });
+    return { ...data, ...clientOf(market.url, () => data.tokens.accessToken) };
   },
 
   async lastCodeTo(contact) {
-    const { data } = await http.get('/dev/codes');
+    const { data } = await clientOf(market.url).http.get('/dev/codes');
     return data.find(({ to }) => to === contact).code;
   },
 };
+
+beforeAll(async () => {
+  const { data } = await clientOf(process.env.SCREEN_TEST_API_URL).http.post('/markets');
+  market.url = data.url;
+});
