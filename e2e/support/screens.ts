@@ -1,5 +1,6 @@
 import { accountsApi } from '@naranhi/domain/accounts/api';
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
+import { chatApi } from '@naranhi/domain/chat/api';
 import { blocksApi, commentsApi, postsApi } from '@naranhi/domain/community/api';
 import { dealsApi } from '@naranhi/domain/deals/api';
 import { mapApi } from '@naranhi/domain/map/api';
@@ -63,7 +64,7 @@ export const SCREENS = {
       waitsFor: dealsApi.mine,
       startsEmpty: true,
     },
-    { name: 'deal-room', way: [card(LONG.letFlat)], waitsFor: dealsApi.read },
+    { name: 'deal-room', way: [card(LONG.letFlat)], waitsFor: chatApi.messages },
     { name: 'tracker', way: toTracker, waitsFor: brokerageApi.read },
     {
       name: 'case-thread',
