@@ -24,6 +24,8 @@ CREATE TABLE offers (
   alias text NOT NULL,
   status text NOT NULL CHECK (status IN ('sent', 'withdrawn', 'selected', 'declined')),
   terms jsonb NOT NULL,
+  -- Copied at withdrawal, since from then on the request can be edited.
+  answered jsonb,
   created_at timestamptz(3) NOT NULL,
   amount_krw bigint NOT NULL GENERATED ALWAYS AS (
     coalesce(terms -> 'totalCostKrw', terms -> 'priceKrw')::bigint

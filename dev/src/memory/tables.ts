@@ -19,7 +19,7 @@ import type {
 } from '@naranhi/server/membership/memberships.repository';
 import type { SuspensionRecord } from '@naranhi/server/moderation/suspensions.repository';
 import type { NotificationRecord } from '@naranhi/server/notifications/notifications.repository';
-import type { OfferRecord } from '@naranhi/server/offers/offers.repository';
+import type { Answered, OfferRecord } from '@naranhi/server/offers/offers.repository';
 import type { Tally } from '@naranhi/server/rateLimits/rateLimits.repository';
 import type { RequestRecord } from '@naranhi/server/requests/requests.repository';
 import type { SettingChange } from '@naranhi/server/settings/settings.repository';
@@ -43,7 +43,7 @@ export class Tables {
   readonly membershipHistory = new Table<HistoryRecord>();
   readonly messages = new Table<Message>();
   readonly notifications = new Table<NotificationRecord>();
-  readonly offers = new Table<OfferRecord>();
+  readonly offers = new Table<OfferRecord & { answered?: Answered }>();
   /** The end date of which each member was last told. */
   readonly plusReminders = new Table<{ userId: string; plusUntil: Instant | null }>();
   readonly plusRequests = new Table<PlusRequestRecord>();

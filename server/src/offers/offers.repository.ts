@@ -26,6 +26,14 @@ export interface RatedOffer extends OfferRecord {
   completedDeals: number;
 }
 
+/** The parts of a request that an edit changes. */
+export type Answered = Pick<RequestRecord, 'version' | 'terms' | 'ownerAlias'>;
+
+export interface DetailedOffer extends RatedOffer {
+  /** The request as it stood when the offer was withdrawn. Null on any other offer. */
+  answered: Answered | null;
+}
+
 export interface LockedOffer {
   offer: RatedOffer;
   request: RequestRecord;
@@ -38,7 +46,7 @@ type Sender = Pick<OfferRecord, 'offererId' | 'offererRole' | 'alias' | 'status'
 /** Offers change only while their request is locked. */
 export interface OffersRepository {
   add(offer: OfferRecord): Promise<void>;
-  find(id: string): Promise<RatedOffer | undefined>;
+  find(id: string): Promise<DetailedOffer | undefined>;
   /** A request with all its offers, oldest first. */
   findRequestWithAll(
     requestId: string,
@@ -49,22 +57,24 @@ export interface OffersRepository {
   listSentBy(
     filter: { offererId: string; status?: OfferStatus; now: Instant },
     slice: Slice,
-  ): Promise<RatedOffer[]>;
+  ): Promise<DetailedOffer[]>;
   /** In the order in which their requests are to be locked. */
   listLiveBy(offererId: string): Promise<RatedOffer[]>;
   countSentBy(offererId: string, now: Instant): Promise<Record<OfferStatus, number>>;
   /** Locks the offer's request. */
   lock(id: string): Promise<LockedOffer | undefined>;
-  withdraw(id: string): Promise<void>;
+  withdraw(id: string, answered: Answered): Promise<void>;
 }
 
 // The time is spelt out here, so that it is an Instant inside JSON too.
-const OFFERS = sql`
-  SELECT offers.id, request_id AS "requestId", offerer_id AS "offererId",
+const OFFER_COLUMNS = sql`
+  offers.id, request_id AS "requestId", offerer_id AS "offererId",
     offerer_role AS "offererRole", alias, status, terms,
     to_char(offers.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
-    users.verification = 'approved' AS "isVerified", users.completed_deals AS "completedDeals"
-  FROM offers JOIN users ON users.id = offers.offerer_id`;
+    users.verification = 'approved' AS "isVerified", users.completed_deals AS "completedDeals"`;
+const WITH_SENDERS = sql`offers JOIN users ON users.id = offers.offerer_id`;
+const OFFERS = sql`SELECT ${OFFER_COLUMNS} FROM ${WITH_SENDERS}`;
+const DETAILED_OFFERS = sql`SELECT ${OFFER_COLUMNS}, answered FROM ${WITH_SENDERS}`;
 
 /** Still stored as sent, on one of the few overdue requests that the expiry job has yet to reach. */
 function hasLapsed(now: Instant): Sql {
@@ -87,7 +97,7 @@ export function offersRepository(db: Connection): OffersRepository {
           ${createdAt})`);
     },
 
-    find: (id) => db.first(sql`${OFFERS} WHERE offers.id = ${id}`),
+    find: (id) => db.first(sql`${DETAILED_OFFERS} WHERE offers.id = ${id}`),
 
     findRequestWithAll: (requestId) =>
       db.first(sql`
@@ -104,7 +114,7 @@ export function offersRepository(db: Connection): OffersRepository {
 
     listSentBy: ({ offererId, status, now }, slice) =>
       db.all(sql`
-        ${OFFERS} WHERE offerer_id = ${offererId}
+        ${DETAILED_OFFERS} WHERE offerer_id = ${offererId}
         ${andIf(status, hasStatusAt(now, status))} ${newestFirst('offers', slice)}`),
 
     listLiveBy: (offererId) =>
@@ -143,8 +153,9 @@ export function offersRepository(db: Connection): OffersRepository {
       return { offer, request, senderContact };
     },
 
-    async withdraw(id) {
-      await db.run(sql`UPDATE offers SET status = 'withdrawn' WHERE id = ${id}`);
+    async withdraw(id, answered) {
+      await db.run(sql`
+        UPDATE offers SET status = 'withdrawn', answered = ${answered} WHERE id = ${id}`);
     },
   };
 }

@@ -11,7 +11,7 @@ import type { User } from '../accounts/users.repository';
 import type { DealRecord } from '../deals/deals.repository';
 import type { RequestRecord } from '../requests/requests.repository';
 import { summaryView } from '../requests/requests.views';
-import type { RatedOffer } from './offers.repository';
+import type { DetailedOffer, RatedOffer } from './offers.repository';
 
 function maskedView(offer: RatedOffer, request: RequestRecord, now: Instant): Offer {
   return {
@@ -37,14 +37,15 @@ export function receivedView(
   return { isNew: isUnseen && masked.status === 'sent', ...masked };
 }
 
+/** A withdrawn offer shows the request that it answered: later terms may not be for its sender. */
 export function detailView(
-  { offer, request, deal }: { offer: RatedOffer; request: RequestRecord; deal?: DealRecord },
+  { offer, request, deal }: { offer: DetailedOffer; request: RequestRecord; deal?: DealRecord },
   viewer: User,
   now: Instant,
 ): OfferDetail {
   return {
     isMine: offer.offererId === viewer.id,
-    request: summaryView(request, now),
+    request: summaryView({ ...request, ...offer.answered }, now),
     deal: deal
       ? {
           id: deal.id,

@@ -30,12 +30,13 @@ export async function withdrawOffersOf(work: Work, senderId: string): Promise<vo
 
 export async function withdrawIfLive(work: Work, { offer, request }: LockedOffer): Promise<void> {
   if (offer.status !== 'sent') return;
-  await work.offers.withdraw(offer.id);
+  const { version, terms, ownerAlias } = request;
+  await work.offers.withdraw(offer.id, { version, terms, ownerAlias });
   await work.requests.save({ ...request, offerCount: request.offerCount - 1 });
   work.notify(request.ownerId, {
     kind: 'offer_withdrawn',
     link: { to: 'request', id: request.id },
-    subject: subjectOf(request.terms),
+    subject: subjectOf(terms),
     values: { alias: offer.alias },
   });
 }

@@ -1,6 +1,6 @@
 import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
-import { phoneOffer } from '@naranhi/domain/test/builders';
+import { directOffer, phoneOffer, sellRequest } from '@naranhi/domain/test/builders';
 import {
   activeDeal,
   close,
@@ -10,8 +10,9 @@ import {
   requestWithOffers,
   withdraw,
 } from '@naranhi/domain/test/steps';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { edit } from '../requests/steps';
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
 
@@ -79,4 +80,30 @@ test('an offer on a closed request cannot be withdrawn', async () => {
   const refusal = await refusalOf(withdraw(sender, offer));
 
   expect(refusal).toMatchObject({ status: 409, code: 'request_closed' });
+});
+
+describe('a withdrawn bid, once its request is edited to be for agents only', () => {
+  const answered = sellRequest({ price: 1_200_000_000 });
+
+  async function withdrawnBeforeEdit() {
+    const bid = { terms: answered, role: 'consumer', offers: [directOffer()] };
+    const { owner, request, sender, offer } = await requestWithOffers(market, bid);
+    await withdraw(sender, offer);
+    await edit(owner, request, sellRequest({ price: 990_000_000 }, { directVisible: false }));
+    return { sender, offer };
+  }
+
+  test('is read with the terms that it answered', async () => {
+    const { sender, offer } = await withdrawnBeforeEdit();
+
+    const { request } = await sender.call(offersApi.read, { id: offer.id });
+
+    expect(request).toMatchObject({ ...answered, version: 1 });
+  });
+
+  test('is listed with the terms that it answered', async () => {
+    const { sender } = await withdrawnBeforeEdit();
+
+    expect((await sender.call(offersApi.mine)).items).toMatchObject([{ request: answered }]);
+  });
 });

@@ -2,9 +2,9 @@ import type { Instant } from '@naranhi/domain/common/time';
 import { offerStatusAt } from '@naranhi/domain/offers/lifeCycle';
 import type { OfferStatus } from '@naranhi/domain/offers/status';
 import type {
+  DetailedOffer,
   OfferRecord,
   OffersRepository,
-  RatedOffer,
 } from '@naranhi/server/offers/offers.repository';
 
 import { byAge, newestFirst, passes } from '../lists';
@@ -13,8 +13,9 @@ import type { Tables } from '../tables';
 export function offersRepository(tables: Tables): OffersRepository {
   const { offers, requests, users, completedDeals } = tables;
 
-  function rated(offer: OfferRecord): RatedOffer {
+  function rated(offer: OfferRecord): DetailedOffer {
     return {
+      answered: null,
       ...offer,
       isVerified: users.has({ id: offer.offererId, verification: 'approved' }),
       completedDeals: completedDeals.count({ userId: offer.offererId }),
@@ -67,8 +68,8 @@ export function offersRepository(tables: Tables): OffersRepository {
       };
     },
 
-    async withdraw(id) {
-      offers.update({ id }, { status: 'withdrawn' });
+    async withdraw(id, answered) {
+      offers.update({ id }, { status: 'withdrawn', answered });
     },
   };
 }
