@@ -30,8 +30,10 @@ CREATE TABLE posts (
 CREATE INDEX posts_by_age ON posts (created_at, id);
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
 CREATE INDEX posts_hidden ON posts (hidden_at, id) WHERE hidden_at IS NOT NULL;
+-- Posts are indexed without their spaces, so that a word is found where a post splits it.
 -- With fastupdate on, every search would also read through the keys not yet merged.
-CREATE INDEX posts_by_letters ON posts USING gin (search_keys(search_text)) WITH (fastupdate = off);
+CREATE INDEX posts_by_letters ON posts USING gin (search_keys(replace(search_text, ' ', '')))
+  WITH (fastupdate = off);
 CREATE UNIQUE INDEX one_review_a_party ON posts (deal_id, author_id) WHERE deal_id IS NOT NULL;
 
 CREATE TABLE comments (

@@ -14,3 +14,11 @@ export function searchTextOf({ title, body }: { title: string; body: string }): 
 export function searchWordsOf(search: string): string[] {
   return fold(search).split(' ').filter(Boolean);
 }
+
+/**
+ * People space compounds as they please, so 잠실엘스 has to find 잠실 엘스. Two letters meet across
+ * a space by chance too often: 전세 must not find 완전 세련.
+ */
+export function mayBeSplit(word: string): boolean {
+  return word.length > 2;
+}

@@ -1,5 +1,5 @@
 import type { PostKind, Topic } from '@naranhi/domain/community/post';
-import { searchTextOf } from '@naranhi/domain/community/search';
+import { mayBeSplit, searchTextOf } from '@naranhi/domain/community/search';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
@@ -66,9 +66,14 @@ function fits({ viewerId, authorId, topic, kind }: PostFilter): Sql {
     ${andIf(kind, sql`kind = ${kind}`)}`;
 }
 
+const UNSPACED = sql`replace(search_text, ' ', '')`;
+
 function holdsAll(words: string[]): Sql {
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`search_text LIKE ALL (${patterns})`;
+  const patternOf = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+  const short = words.filter((word) => !mayBeSplit(word)).map(patternOf);
+  const long = words.filter(mayBeSplit).map(patternOf);
+  return sql`
+    search_text LIKE ALL (${short}) ${andIf(long.length > 0, sql`${UNSPACED} LIKE ALL (${long})`)}`;
 }
 
 export function postsRepository(db: Connection): PostsRepository {
@@ -107,7 +112,7 @@ export function postsRepository(db: Connection): PostsRepository {
         ), indexed AS MATERIALIZED (
           SELECT id, created_at FROM posts
           WHERE (SELECT count(*) FROM recent) < ${slice.limit}
-            AND search_keys(search_text) @> search_keys(${words.join(' ')})
+            AND search_keys(${UNSPACED}) @> search_keys(${words.join(' ')})
             AND ${fits(filter)} AND ${holdsAll(words)}
         )
         ${postsSeenBy(filter.viewerId)}

@@ -32,6 +32,9 @@ test.each([
 
 test.each([
   ['two syllables inside a longer word', '전세', 'BA'],
+  ['a compound that the post splits', '전세대출', 'B'],
+  ['a compound that the search splits', '잠실 엘스', 'A'],
+  ['nothing for two syllables that only meet across a space', '출금', ''],
   ['one syllable', '집', 'B'],
   ['every word, in any order', '금리 전세', 'B'],
   ['Latin letters in any case or width', 'GALAXY ｓ２６', 'C'],

@@ -1,4 +1,4 @@
-import { searchTextOf } from '@naranhi/domain/community/search';
+import { mayBeSplit, searchTextOf } from '@naranhi/domain/community/search';
 import type { BlocksRepository } from '@naranhi/server/community/blocks.repository';
 import type {
   CommentsRepository,
@@ -50,6 +50,10 @@ function seenPost(tables: Tables, post: PostRecord, viewerId: string): SeenPost 
   };
 }
 
+function holds(text: string, word: string): boolean {
+  return (mayBeSplit(word) ? text.replaceAll(' ', '') : text).includes(word);
+}
+
 export function postsRepository(tables: Tables): PostsRepository {
   const { posts } = tables;
 
@@ -64,7 +68,7 @@ export function postsRepository(tables: Tables): PostsRepository {
         passes(filter.authorId, post.authorId) &&
         passes(filter.topic, post.topic) &&
         passes(filter.kind, post.kind) &&
-        words.every((word) => searchTextOf(post).includes(word)),
+        words.every((word) => holds(searchTextOf(post), word)),
     );
     const listed = fitting
       .map((post) => seenPost(tables, post, filter.viewerId))
