@@ -22,6 +22,11 @@ export function refusalToCancel(deal: DealState): Refusal | null {
   return isUnderContract ? new Refusal('deal_under_contract') : refusalUnlessActive(deal);
 }
 
+/** A repost invites back those who were passed over, so it must not follow a deal that stands. */
+export function refusalToRepostAfter({ status }: Pick<Deal, 'status'>): Refusal | null {
+  return status === 'cancelled' ? null : new Refusal('deal_stands');
+}
+
 /** People still have things to say after completing a deal, but not after cancelling one. */
 export function refusalToChat({ status }: Pick<Deal, 'status'>): Refusal | null {
   return status === 'cancelled' ? new Refusal('deal_cancelled') : null;

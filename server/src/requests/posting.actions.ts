@@ -10,16 +10,14 @@ import {
   refusalToTakeSlot,
   tierAt,
 } from '@naranhi/domain/membership/tiers';
-import { subjectOf } from '@naranhi/domain/notifications/notification';
 import { drawAlias, ownerWord, readAlias, writeAlias } from '@naranhi/domain/offers/alias';
 import {
   refusalOfNewCategory,
   refusalOfPastDate,
   refusalToEdit,
-  refusalToRepost,
   REQUEST_LIFETIME,
 } from '@naranhi/domain/requests/lifeCycle';
-import { isApartment, type OwnRequest, type RequestInput } from '@naranhi/domain/requests/request';
+import type { OwnRequest, RequestInput } from '@naranhi/domain/requests/request';
 
 import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
@@ -29,6 +27,7 @@ import { announceMatches } from '../matches/announcing.actions';
 import { transact, type Work } from '../work';
 import { ownedBy } from './access';
 import { readOwnRequest } from './reading.actions';
+import { followOn } from './reposting.actions';
 import type { RequestRecord } from './requests.repository';
 
 export function postRequest(
@@ -70,26 +69,9 @@ export async function openRequest(
     createdAt: work.now,
     expiresAt: after(work.now, REQUEST_LIFETIME),
   };
-  if (repostOf) await followOn(work, ownedBy(owner, await work.requests.find(repostOf)), request);
+  if (repostOf) await followOn(work, owner, repostOf, request);
   await work.requests.add(request);
   await announceMatches(work, request);
-}
-
-/** Checks that the copy can follow the original, and invites those who were passed over. */
-async function followOn(work: Work, original: RequestRecord, copy: RequestRecord): Promise<void> {
-  enforce(refusalToRepost(original, work.now));
-  enforce(refusalOfNewCategory(original.terms, copy.terms));
-
-  const takesDirectOffers = isApartment(copy.terms) && copy.terms.directVisible;
-  for (const { offererId, offererRole, status } of await work.offers.listSendersOn(original.id)) {
-    const wasPassedOver = status === 'declined' || status === 'sent';
-    if (!wasPassedOver || (offererRole === 'consumer' && !takesDirectOffers)) continue;
-    work.notify(offererId, {
-      kind: 'request_reposted',
-      link: { to: 'listing', id: copy.id },
-      subject: subjectOf(copy.terms),
-    });
-  }
 }
 
 export function editRequest(

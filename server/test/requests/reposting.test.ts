@@ -81,6 +81,23 @@ test('a request that is still open cannot be reposted', async () => {
   expect(refusal).toMatchObject({ status: 409, code: 'request_still_open' });
 });
 
+test('a request cannot be reposted while its deal is active', async () => {
+  const { owner, request } = await activeDeal(market);
+
+  const refusal = await refusalOf(repost(owner, request));
+
+  expect(refusal).toMatchObject({ status: 409, code: 'deal_stands' });
+});
+
+test('a request whose deal was completed cannot be reposted', async () => {
+  const { owner, request, deal } = await activeDeal(market);
+  await owner.call(dealsApi.complete, { id: deal.id });
+
+  const refusal = await refusalOf(repost(owner, request));
+
+  expect(refusal).toMatchObject({ status: 409, code: 'deal_stands' });
+});
+
 test('a repost keeps the category', async () => {
   const { owner, request } = await openRequest(market);
   await close(owner, request);
