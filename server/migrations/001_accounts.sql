@@ -71,13 +71,14 @@ CREATE TABLE setting_changes (
 );
 
 CREATE TABLE notifications (
-  id uuid PRIMARY KEY,
+  id uuid NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
   notice jsonb NOT NULL,
   is_read boolean NOT NULL DEFAULT false,
-  created_at timestamptz(3) NOT NULL
+  created_at timestamptz(3) NOT NULL,
+  -- Nothing looks one up by its id alone, and one listing can add dozens.
+  PRIMARY KEY (user_id, created_at, id)
 );
-CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read;
 
 -- Socket.IO's adapter passes events too large for NOTIFY through this table.

@@ -1,3 +1,9 @@
+-- Lets one index hold both a place and plain values. It comes with PostgreSQL.
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
+-- A GiST index keeps the values of an enum apart, where it would mix texts.
+CREATE TYPE transaction_method AS ENUM ('sale', 'jeonse', 'monthly');
+
 -- What Browse, the map and matching search: a narrow row for each open request. It stays in memory
 -- however many requests have ended, and new offers do not rewrite it. Only `relist` writes to it.
 CREATE TABLE listings (
@@ -10,7 +16,7 @@ CREATE TABLE listings (
   y float8,
   category text NOT NULL,
   direct_visible boolean,
-  method text,
+  method transaction_method,
   price_min bigint,
   price_max bigint,
   district text,
@@ -41,9 +47,13 @@ CREATE INDEX listings_by_subscription ON listings (subscription);
 CREATE INDEX listings_by_model ON listings USING gin (model_endings) WITH (fastupdate = off)
   WHERE category = 'phone';
 CREATE INDEX listings_by_expiry ON listings (expires_at);
--- The map counts thousands of rows at a time, so its index holds all that it asks of them.
-CREATE INDEX listings_on_the_map ON listings USING gist (point(x, y)) INCLUDE
-  (id, owner_id, expires_at, x, y, price_min, price_max, category, direct_visible, method, district);
+-- The map counts thousands of rows at a time, so its indexes hold all that it asks of them. The
+-- second is slower for each row, but passes over whole pages that a filter rules out.
+CREATE INDEX listings_on_the_map ON listings USING gist (point(x, y))
+  INCLUDE (id, owner_id, expires_at, x, y, category, direct_visible) WHERE x IS NOT NULL;
+CREATE INDEX listings_on_a_filtered_map
+  ON listings USING gist (method, point(x, y), district, price_min, price_max)
+  INCLUDE (id, owner_id, expires_at, x, y, category, direct_visible) WHERE x IS NOT NULL;
 -- Finds the seekers whose circle holds a home.
 CREATE INDEX listings_by_search_area ON listings USING gist (circle(point(x, y), radius_km))
   WHERE category = 'apt_find';
@@ -73,7 +83,7 @@ BEGIN
       (home ->> 'lat')::float8 * 111.195,
       NEW.terms ->> 'category',
       (NEW.terms ->> 'directVisible')::boolean,
-      home ->> 'method',
+      (home ->> 'method')::transaction_method,
       (home ->> 'priceMin')::bigint,
       (home ->> 'priceMax')::bigint,
       home ->> 'district',
