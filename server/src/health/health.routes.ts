@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Route, route } from '../http/route';
 
-const health = {
+export const health = {
   method: 'get',
   path: '/health',
   summary: 'Answer 200 when the database does',
