@@ -13,12 +13,15 @@ import { type DateWords, dateWords } from './dates';
 export interface Words extends DateWords {
   language: Language;
   t: TFunction;
+  /** A line never ends inside it. */
   won(amount: number): string;
   alias(alias: string): string;
   district(district: District): string;
   /** A sentence for a refusal, a field's reason or anything that a call threw. */
   explain(failure: unknown): string;
 }
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const made: Partial<Record<Language, Words>> = {};
 
@@ -33,7 +36,7 @@ function wordsIn(language: Language): Words {
     language,
     t,
     ...dateWords(t, language),
-    won: (amount) => formatWon(amount, language),
+    won: (amount) => formatWon(amount, language).replaceAll(' ', NO_BREAK_SPACE),
     alias(alias) {
       const { word, number } = readAlias(alias);
       return `${t(`market.aliases.${word}`)} #${number}`;

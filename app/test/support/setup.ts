@@ -21,6 +21,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Tests look for the text that a person reads, without Android's invisible joiners.
+jest.mock('../../src/utils/keepWordsWhole', () => ({ keepWordsWhole: (text) => text }));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // With no native views there are no node handles, which every sheet would remark on.

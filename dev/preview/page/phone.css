@@ -8,6 +8,8 @@ body,
 
 #app {
   display: flex;
+  /* Korean breaks between words, as the app's Text has it do on both phones. */
+  word-break: keep-all;
 }
 
 /* Icons name their font in a style attribute, which outranks this. */

@@ -3,6 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Color, colors } from '../../theme/colors';
 import { type TypeStep, typeSteps } from '../../theme/type';
+import { keepWordsWhole } from '../../utils/keepWordsWhole';
 
 interface Props extends TextProps {
   step?: TypeStep;
@@ -19,10 +20,15 @@ export const Text = memo(function Text({
   align,
   grow,
   style,
+  children,
   ...props
 }: Props): ReactElement {
+  // What can be copied, or is read aloud, stays as it was written.
+  const written = typeof children === 'string' && !props.selectable ? children : undefined;
+  const drawn = written && keepWordsWhole(written);
   return (
     <NativeText
+      aria-label={drawn === written ? undefined : written}
       lineBreakStrategyIOS="hangul-word"
       style={[
         styles.text,
@@ -33,7 +39,9 @@ export const Text = memo(function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {drawn ?? children}
+    </NativeText>
   );
 });
 
