@@ -85,6 +85,26 @@ test('a photo that failed to upload is retried, and stays with the draft', async
   expect(await feedOf(author)).toMatchObject([{ photoUrls: [expect.any(String)] }]);
 });
 
+test('a photo still uploading when the composer closes joins the draft', async ({
+  market,
+  openPhone,
+}) => {
+  const author = await market.person('consumer');
+  const phone = await openFeed(openPhone, author);
+  await startPost(phone);
+  const upload = new Promise((hold) => phone.page.route('**/uploads', hold));
+  await pickPhotos(phone, 'Add photos');
+
+  await phone.tap('Back');
+  await phone.doesNotSee('New post');
+  await (await upload).continue();
+
+  await phone.tap('Write a post');
+  await phone.tap('Publish');
+  await phone.sees('No comments yet');
+  expect(await feedOf(author)).toMatchObject([{ photoUrls: [expect.any(String)] }]);
+});
+
 test('a like shows before the server has answered', async ({ market, openPhone }) => {
   const { reader } = await writtenPost(market);
   const phone = await openFeed(openPhone, reader);

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PendingPhoto } from '../../hooks/usePostPhotos';
 import { useWords } from '../../i18n/words';
+import type { PendingPhoto } from '../../stores/pendingPhotos.store';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/shape';
 import { IconDisc } from '../ui/Icon';

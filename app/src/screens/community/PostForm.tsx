@@ -34,17 +34,22 @@ export function PostForm({ submitLabel, ...options }: Props): ReactElement {
   const { t } = useWords();
   const form = useEntryForm({ ...options, schema: postInput, toInput: inputOf });
   const [topic, kind] = useWatch({ control: form.control, name: ['topic', 'kind'] });
-  const photos = usePostPhotos((url) =>
+  const photos = usePostPhotos(options.draftKey, (url) =>
     form.setValue('photoUrls', [...form.getValues('photoUrls'), url]),
   );
   const blockedBy = photos.pending.length > 0 ? new Refusal('photos_unfinished') : null;
+
+  function discard(): void {
+    photos.pending.forEach(photos.remove);
+    form.discardDraft();
+  }
 
   return (
     <Form
       form={form}
       footer={<SubmitButton form={form} label={submitLabel} blockedBy={blockedBy} />}
     >
-      {form.isRestored && <DraftBar onDiscard={form.discardDraft} />}
+      {form.isRestored && <DraftBar onDiscard={discard} />}
       <FormSection title={t('community.write.section')}>
         <ChipsField
           form={form}
