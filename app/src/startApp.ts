@@ -4,6 +4,7 @@ import { watchConnection } from './api/connection';
 import { App } from './App';
 import { device, type Runtime, setRuntime } from './config/runtime';
 import { startTranslating } from './i18n/i18n';
+import { watchForDeletion } from './services/profile.service';
 import { restoreSession } from './services/session.service';
 import { useSessionStore } from './stores/session.store';
 
@@ -13,6 +14,7 @@ export function startApp(runtime: Runtime): ComponentType {
   reportCrashes();
   startTranslating();
   watchConnection();
+  watchForDeletion();
   void restoreSession();
   return App;
 }

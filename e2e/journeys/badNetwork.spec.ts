@@ -17,6 +17,12 @@ async function fillInternetForm(phone) {
   await phone.pickDate('Start date', inDays(20));
 }
 
+async function askToDelete(phone) {
+  await phone.tap('Profile', 'tab');
+  await phone.tap('Delete account');
+  await phone.tap('Delete my account');
+}
+
 async function bodiesIn(deal, party) {
   const { items } = await party.call(chatApi.messages, { id: deal.chatId });
   return items.map(({ body }) => body);
@@ -158,9 +164,7 @@ test('a second account on the phone finds nothing of the first', async ({ market
 test('a deletion whose reply is lost still clears the phone', async ({ market, openPhone }) => {
   const phone = await openPhone((await requestWithOffers(market)).owner);
   await phone.hasCached('Galaxy S26');
-  await phone.tap('Profile', 'tab');
-  await phone.tap('Delete account');
-  await phone.tap('Delete my account');
+  await askToDelete(phone);
   await phone.page.route('**/me', (call) => call.fetch().then(() => call.abort()));
 
   await phone.tap('Delete for good');
@@ -169,4 +173,20 @@ test('a deletion whose reply is lost still clears the phone', async ({ market, o
   await expect
     .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain('Galaxy S26');
+});
+
+test('a deletion that never arrived leaves the drafts in place', async ({ market, openPhone }) => {
+  const phone = await openPhone(await market.person('consumer'));
+  await fillInternetForm(phone);
+  await phone.tap('Back');
+  await askToDelete(phone);
+  await phone.page.route('**/me', (call) => call.abort());
+
+  await phone.tap('Delete for good');
+  await phone.sees('Naranhi could not be reached');
+
+  await phone.page.unroute('**/me');
+  await phone.restart();
+  await phone.tap('Internet');
+  await expect(phone.control('textbox', 'Conditions')).toHaveValue(CONDITIONS);
 });

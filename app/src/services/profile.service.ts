@@ -3,9 +3,10 @@ import type { ContactProof } from '@naranhi/domain/accounts/contact';
 import { profileApi } from '@naranhi/domain/profile/api';
 import type { Activity, NamesInput } from '@naranhi/domain/profile/profile';
 
-import { call } from '../api/client';
-import { isRefusal, Unreachable } from '../api/failures';
-import { clearPersonalData, signOut } from './session.service';
+import { call, freshAccessToken } from '../api/client';
+import { usePhoneStore } from '../stores/phone.store';
+import { useSessionStore } from '../stores/session.store';
+import { signOut } from './session.service';
 
 export function fetchActivity(): Promise<Activity> {
   return call(profileApi.activity);
@@ -21,14 +22,18 @@ export function changeContact(body: ContactProof): Promise<Account> {
 
 /** Signing out is what clears the phone's cache and drafts. */
 export async function deleteAccount(): Promise<void> {
-  try {
-    await call(profileApi.deleteAccount);
-  } catch (failure) {
-    // An earlier try may have worked and lost its reply, so the phone is cleared all the same.
-    if (isRefusal(failure, 'signed_out')) await signOut();
-    // So may this one. The session stays, so that the user can try again.
-    if (failure instanceof Unreachable) await clearPersonalData();
-    throw failure;
-  }
+  // A renewal that is due comes first, or it would pass for a sign that the account survived.
+  await freshAccessToken();
+  usePhoneStore.setState({ mayBeDeleted: true });
+  await call(profileApi.deleteAccount);
   await signOut();
+}
+
+/** With no reply to a deletion, the session tells: a deleted account's ends, any other is renewed. */
+export function watchForDeletion(): void {
+  useSessionStore.subscribe(({ session }, previous) => {
+    if (!previous.session || !usePhoneStore.getState().mayBeDeleted) return;
+    usePhoneStore.setState({ mayBeDeleted: false });
+    if (!session) void signOut();
+  });
 }

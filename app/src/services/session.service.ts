@@ -31,7 +31,7 @@ async function handPhoneTo(ownerId: string | null): Promise<void> {
   usePhoneStore.setState({ dataOwnerId: ownerId });
 }
 
-export async function clearPersonalData(): Promise<void> {
+async function clearPersonalData(): Promise<void> {
   clearPersonalStores();
   await Promise.all([clearCache(), device().notifications.clear()]);
 }

@@ -7,12 +7,14 @@ interface PhoneState {
   language: Language | null;
   /** The account whose cache and drafts this phone holds. */
   dataOwnerId: string | null;
+  /** That account's deletion was sent, and may have worked although no reply came. */
+  mayBeDeleted: boolean;
   hasAskedToNotify: boolean;
 }
 
 export const usePhoneStore = createPhoneStore<PhoneState>(
   { name: 'phone', version: 1 },
-  { language: null, dataOwnerId: null, hasAskedToNotify: false },
+  { language: null, dataOwnerId: null, mayBeDeleted: false, hasAskedToNotify: false },
 );
 
 export function chooseLanguage(language: Language): void {
