@@ -9,6 +9,15 @@ import { seesMapCentredOn, waitForTiles } from '../support/map';
 const MIDDLE_OF_SEOUL = { lat: 37.565, lng: 126.97 };
 const JAMSIL_ELS = { lat: 37.514, lng: 127.081 };
 
+async function openMapWithPin(market, openPhone) {
+  await post(await market.person('consumer'), sellRequest({ price: 850_000_000 }));
+  const phone = await openPhone(await market.person('agent'));
+  await phone.tap('Browse', 'tab');
+  await phone.tap('Map', 'tab');
+  await phone.sees('₩850M');
+  return phone;
+}
+
 test('with location denied, the map opens on Seoul and the address search works', async ({
   market,
   openPhone,
@@ -70,16 +79,22 @@ test('an agent opens a cluster on the map, and sends an offer from a pin', async
 });
 
 test('the map keeps its pins when the connection drops', async ({ market, openPhone }) => {
-  await post(await market.person('consumer'), sellRequest({ price: 850_000_000 }));
-  const phone = await openPhone(await market.person('agent'));
-  await phone.tap('Browse', 'tab');
-  await phone.tap('Map', 'tab');
-  await phone.sees('₩850M');
+  const phone = await openMapWithPin(market, openPhone);
 
   phone.network.cut();
 
   await phone.sees('Could not load the requests');
   await phone.sees('₩850M');
+});
+
+test('the offline map offers one Retry', async ({ market, openPhone }) => {
+  const phone = await openMapWithPin(market, openPhone);
+
+  phone.network.cut();
+
+  await phone.sees('Offline');
+  await phone.sees('Could not load the requests');
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
 });
 
 test('a seeker goes from a match to a selected direct offer', async ({ market, openPhone }) => {

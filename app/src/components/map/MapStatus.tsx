@@ -2,6 +2,7 @@ import { formatCount, type Pins } from '@naranhi/domain/map/pins';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWords, type Words } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { radius, shadows } from '../../theme/shape';
@@ -18,17 +19,21 @@ export function MapStatus({
 }): ReactElement {
   const words = useWords();
   const { t } = words;
+  // Offline, the banner above the map has the Retry.
+  const isOnline = useIsOnline();
 
   if (query.error) {
     return (
       <Row role="alert" style={styles.pill}>
         <Text step="small">{t('places.pinsFailed')}</Text>
-        <Button
-          look="plain"
-          size="small"
-          label={t('common.retry')}
-          onPress={() => query.refetch()}
-        />
+        {isOnline && (
+          <Button
+            look="plain"
+            size="small"
+            label={t('common.retry')}
+            onPress={() => query.refetch()}
+          />
+        )}
       </Row>
     );
   }
