@@ -2,8 +2,8 @@ import type { Category, OwnRequest } from '@naranhi/domain/requests/request';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DealCard } from '../../components/deals/DealCard';
 import { CategoryTiles } from '../../components/home/CategoryTiles';
+import { RecentDeals } from '../../components/home/RecentDeals';
 import { RecentSection } from '../../components/home/RecentSection';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { Body } from '../../components/ui/Body';
@@ -76,12 +76,7 @@ export function HomeScreen(): ReactElement {
             )}
           </Loaded>
         </Stack>
-        <RecentSection
-          title={t('home.deals')}
-          items={deals}
-          renderItem={(deal) => <DealCard deal={deal} />}
-          onSeeAll={() => navigate('MyDeals')}
-        />
+        <RecentDeals deals={deals} />
         <RecentSection
           title={t('home.pastRequests')}
           items={endedWithoutDeal}

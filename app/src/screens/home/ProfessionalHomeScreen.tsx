@@ -2,7 +2,7 @@ import type { OfferStatus } from '@naranhi/domain/offers/status';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DealCard } from '../../components/deals/DealCard';
+import { RecentDeals } from '../../components/home/RecentDeals';
 import { RecentSection } from '../../components/home/RecentSection';
 import { NoOffersYet } from '../../components/offers/NoOffersYet';
 import { SentOfferCard } from '../../components/offers/SentOfferCard';
@@ -51,12 +51,7 @@ export function ProfessionalHomeScreen(): ReactElement {
                   onPress={(status) => navigate('MyOffers', { status })}
                 />
               )}
-              <RecentSection
-                title={t('home.deals')}
-                items={deals}
-                renderItem={(deal) => <DealCard deal={deal} />}
-                onSeeAll={() => navigate('MyDeals')}
-              />
+              <RecentDeals deals={deals} />
               <RecentSection
                 title={t('offers.home.latest')}
                 items={offers}
