@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import { dirname, join } from 'node:path';
@@ -51,7 +52,10 @@ export async function startPreview({
 
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
-  if (isLive) metro.attachHmrServer(server);
+  if (isLive) {
+    server.on('upgrade', acceptCommandSocket);
+    metro.attachHmrServer(server);
+  }
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   const bundle = await fetch(`${url}/app.js`);
@@ -65,4 +69,12 @@ export async function startPreview({
       await metro.end();
     },
   };
+}
+
+/**
+ * A live bundle listens for commands from Expo's own server, and Metro refuses that socket. There
+ * are no commands here, so it gets one of Metro's, which stays silent until it is spoken to.
+ */
+function acceptCommandSocket(request: IncomingMessage): void {
+  if (request.url === '/message') request.url = '/hot';
 }
