@@ -18,7 +18,6 @@ test('an agent signs up by e-mail, is rejected, applies again and is approved', 
     await agent.tap('Send code');
     await agent.sees('Enter your code');
     await agent.type('Code', market.codes.lastTo('junho@example.com'));
-    await agent.tap('Continue');
 
     await agent.type('Name', '박준호');
     await agent.type('Mobile number', '010-2345-6789');

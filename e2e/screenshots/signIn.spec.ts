@@ -12,11 +12,11 @@ tour('signing in', async ({ open, t, shoot }) => {
 
   await phone.type(t('signIn.phone'), '010 1234 5678');
   await phone.tap(t('signIn.sendCode'));
-  await phone.type(t('signIn.code'), '482913');
+  await phone.type(t('signIn.code'), '4829');
   await shoot(phone, 'code');
 
   phone.network.cut();
-  await phone.tap(t('signIn.continue'));
+  await phone.type(t('signIn.code'), '482913');
   await phone.sees(t('common.offlineAction'));
   await shoot(phone, 'code-offline');
 });

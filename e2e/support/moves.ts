@@ -5,7 +5,6 @@ export async function signIn(phone, market, number) {
   await phone.tap('Send code');
   await phone.sees('Enter your code');
   await phone.type('Code', market.codes.lastTo(number));
-  await phone.tap('Continue');
 }
 
 export async function say(phone, body) {

@@ -36,7 +36,6 @@ test('a wrong code is refused under its field', async () => {
   const code = await askForCode(await market.person('consumer'));
 
   await type('Code', code === '000000' ? '111111' : '000000');
-  await tap('Continue');
 
   expect(await screen.findByText('That code is not right.')).toBeVisible();
 });
@@ -44,11 +43,10 @@ test('a wrong code is refused under its field', async () => {
 async function signIn() {
   const device = await openApp();
   await type('Code', await askForCode(await market.person('consumer')));
-  await tap('Continue');
   return device;
 }
 
-test('the right code opens the app', async () => {
+test('the last digit of the right code opens the app', async () => {
   await signIn();
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();

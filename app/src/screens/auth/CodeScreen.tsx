@@ -1,6 +1,7 @@
 import { authApi } from '@naranhi/domain/accounts/api';
-import { contactIn, formatPhone } from '@naranhi/domain/accounts/contact';
-import type { ReactElement } from 'react';
+import { contactIn, formatPhone, oneTimeCode } from '@naranhi/domain/accounts/contact';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { CodeField } from '../../components/form/CodeField';
 import { Form } from '../../components/form/Form';
@@ -23,6 +24,13 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
     toInput: ({ code }) => ({ ...contact, code }),
     send: useSignIn(),
   });
+
+  // The sixth digit sends the code. The button is for trying again.
+  const wholeCode = oneTimeCode.safeParse(useWatch({ control: form.control, name: 'code' })).data;
+  const submit = useEffectEvent(() => void form.submit());
+  useEffect(() => {
+    if (wholeCode) submit();
+  }, [wholeCode]);
 
   return (
     <Screen header={<PushedHeader title={t('signIn.codeHeadline')} />}>
