@@ -7,6 +7,7 @@ const MAX_RESULTS = 30;
 const NAME_START = '|';
 const PUNCTUATION = /[\s|.,·()-]/g;
 const FULL_WIDTH = /[！-～]/g;
+const SHORT_NAME = /^[가-힣]{2,5}$/;
 /** What the keyboard shows after a name, on the way to 아파트. */
 const UNFINISHED_APARTMENT = /(..)(아|앞|아파|아팥)$/;
 
@@ -40,6 +41,13 @@ function isNamedBy(name: string): (place: Place) => boolean {
   return (place) => (place.kind === 'complex' ? anywhere : atStart).test(place.searchKey);
 }
 
+/** A long name goes by a few of its syllables, as 마포래미안푸르지오 does by 마래푸. */
+function shortenedTo(name: string, places: Place[]): Place[] {
+  if (!SHORT_NAME.test(name)) return [];
+  const inOrder = new RegExp([...name].join(`[^${NAME_START}]*`));
+  return places.filter((place) => inOrder.test(place.searchKey)).slice(0, MAX_RESULTS);
+}
+
 function isDescribedBy(word: string): (place: Place) => boolean {
   const inName = patternOf(simplifyName(word));
   const districts = DISTRICTS.filter((district) =>
@@ -70,5 +78,5 @@ export function searchPlaces(places: Place[], query: string): Place[] {
       if (matches(place)) found.add(place);
     }
   }
-  return [...found];
+  return found.size > 0 ? [...found] : shortenedTo(name, places);
 }

@@ -13,10 +13,12 @@ const MODELS = {
 };
 
 const MOST_SUGGESTIONS = 6;
+/** A change of script starts a new word, as in 갤s26. */
+const WORD = /[가-힣]+|[^\s가-힣]+/g;
 
 /** The models whose English or Korean name holds every word typed so far. */
 export function suggestModels(typed: string): string[] {
-  const words = typed.normalize('NFC').toLowerCase().split(/\s+/);
+  const words = typed.normalize('NFC').toLowerCase().match(WORD) ?? [];
   return Object.entries(MODELS)
     .filter((names) => {
       const searched = names.join().replace(/ /g, '').toLowerCase();

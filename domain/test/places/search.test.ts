@@ -24,6 +24,7 @@ test.each([
   ['part of a name', '엘스', '잠실엘스아파트'],
   ['initial consonants', 'ㅎㄹㅇ', '헬리오시티아파트'],
   ['an unfinished syllable', '헬링', '헬리오시티아파트'],
+  ['a shortened name', '압현', '압구정현대'],
   ['an alias', '목동신시가지7', '목동7단지'],
   ['an English district name', 'gangnam', '강남구'],
   ['a district without its ending', '강남', '강남구'],
