@@ -12,7 +12,7 @@ function drawnOnAndroid(text) {
 }
 
 test('on Android, a line of Korean can end only between its words', () => {
-  expect(drawnOnAndroid(<Text>KT에서 5만원 할인</Text>)).toBe('KT+에+서 5+만+원 할+인');
+  expect(drawnOnAndroid(<Text>KT에서 {5}만원 할인</Text>)).toBe('KT+에+서 5+만+원 할+인');
 });
 
 test('text that can be copied gets nothing invisible', () => {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Color, colors } from '../../theme/colors';
@@ -24,7 +24,7 @@ export const Text = memo(function Text({
   ...props
 }: Props): ReactElement {
   // What can be copied, or is read aloud, stays as it was written.
-  const written = typeof children === 'string' && !props.selectable ? children : undefined;
+  const written = props.selectable ? undefined : plainTextOf(children);
   const drawn = written && keepWordsWhole(written);
   return (
     <NativeText
@@ -44,6 +44,12 @@ export const Text = memo(function Text({
     </NativeText>
   );
 });
+
+function plainTextOf(children: ReactNode): string | undefined {
+  const parts = [children].flat();
+  const isPlain = parts.every((part) => typeof part === 'string' || typeof part === 'number');
+  return isPlain ? parts.join('') : undefined;
+}
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
