@@ -7,7 +7,7 @@ import type { MapViewProps } from '../../device/MapView';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { mapColors } from '../../theme/mapColors';
-import { radius } from '../../theme/shape';
+import { GUTTER, radius } from '../../theme/shape';
 import { Text } from '../ui/Text';
 
 interface Props extends MapViewProps {
@@ -27,7 +27,7 @@ export function MapFrame({ fills, children, ...map }: Props): ReactElement {
         <MapView {...map} />
         {children}
       </View>
-      <Text step="caption" align="right" style={styles.credit}>
+      <Text step="caption" align="right" style={[styles.credit, fills && styles.withinMargins]}>
         {t(gazetteer.isSample ? 'places.sampleMark' : 'places.credit')}
       </Text>
     </View>
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   panel: { height: 240, borderRadius: radius.section, borderWidth: 1, borderColor: colors.field },
   credit: { paddingVertical: 2, paddingHorizontal: 4 },
+  withinMargins: { paddingHorizontal: GUTTER },
   creditAbove: { flex: 1, flexDirection: 'column-reverse' },
 });

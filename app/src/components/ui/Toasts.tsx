@@ -34,6 +34,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
     borderRadius: radius.card,
+    // Keeps it apart from the navy block that tops many screens.
+    borderWidth: 2,
+    borderColor: colors.card,
     backgroundColor: colors.heading,
     boxShadow: shadows.floating,
   },
