@@ -75,7 +75,7 @@ test('a flat to let is posted with its deposit and rent', async ({ market, openP
   await phone.type('Floor', '12');
   await phone.pick('Transaction method', 'Monthly rent');
   await phone.type('Deposit', '1억');
-  await phone.type('Rent a month', '350만');
+  await phone.type('Rent per month', '350만');
   await phone.pickDate('Available from', DATE);
   await postForm(phone);
 

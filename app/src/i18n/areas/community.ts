@@ -108,7 +108,7 @@ export const community = strings({
     like: '좋아요 ({{likes}})',
     unlike: '좋아요 취소 ({{likes}})',
     share: '공유',
-    sharedFrom: '나란히 커뮤니티에서',
+    sharedFrom: '출처: 나란히 커뮤니티',
     report: '신고',
     comments_zero: '아직 댓글이 없어요',
     comments_other: '댓글 {{count}}개',
@@ -152,7 +152,7 @@ export const community = strings({
     },
     blocks: {
       action: '작성자 차단',
-      title: '{{nickname}} 님 차단',
+      title: '{{nickname}} 님을 차단할까요?',
       detail:
         '이 사람의 글과 댓글이 보이지 않게 돼요. 상대에게는 알리지 않고, 내 정보에서 해제할 수 있어요.',
       confirm: '차단',

@@ -12,7 +12,7 @@ export const signIn = strings({
     promiseEnd: 'until you select an offer.',
     otherLanguage: '한국어',
     codeHeadline: 'Enter your code',
-    codeSent: 'We sent a six-digit code here.',
+    codeSent: 'A six-digit code is on its way.',
     code: 'Code',
     codeLifetime: 'It works for {{minutes}} minutes.',
     continue: 'Continue',

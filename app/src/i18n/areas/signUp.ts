@@ -6,8 +6,8 @@ export const signUp = strings({
     signingUpAs: 'Signing up as {{contact}}',
     aboutYou: 'About you',
     name: 'Name',
-    nameHelp: 'The other side sees it only once an offer is selected.',
-    phoneHelp: 'The other side of a deal needs a number to reach you on.',
+    nameHelp: 'Only the people you make a deal with see it.',
+    phoneHelp: 'Once you make a deal, the other side reaches you on it.',
     codeNeeded: 'Ask for a code, then enter it.',
     role: 'How will you use Naranhi?',
     roleDetails: {
@@ -41,10 +41,10 @@ export const signUp = strings({
     signingUpAs: '가입 계정: {{contact}}',
     aboutYou: '기본 정보',
     name: '이름',
-    nameHelp: '제안이 선택된 뒤에만 거래 상대에게 보여요.',
+    nameHelp: '거래가 정해진 상대에게만 보여요.',
     phoneHelp: '거래 상대가 연락할 수 있는 번호가 필요해요.',
     codeNeeded: '인증번호를 받아 입력해 주세요.',
-    role: '어떻게 이용하시나요?',
+    role: '어떤 회원으로 가입할까요?',
     roleDetails: {
       consumer: '조건을 올리고 제안을 비교해요.',
       agent: '아파트 거래를 제안해요.',

@@ -10,8 +10,8 @@ export const requests: Record<keyof typeof requestRefusals, string> = {
   category_fixed: '요청의 종류는 바꿀 수 없어요.',
   outside_seoul: '서울 안의 위치를 골라 주세요.',
   incomplete_circle: '위도, 경도, 반경을 함께 입력해 주세요.',
-  price_order: '최저 금액이 최고 금액보다 클 수 없어요.',
+  price_order: '최소 금액이 최대 금액보다 클 수 없어요.',
   one_asking_price: '희망 가격은 하나만 정할 수 있어요.',
-  deposit_outside_range: '보증금은 금액 범위 안에 있어야 해요.',
+  deposit_outside_range: '최소 보증금과 최대 보증금 사이로 입력해 주세요.',
   carrier_does_not_fit: '기기변경은 같은 통신사, 번호이동은 다른 통신사여야 해요.',
 };
