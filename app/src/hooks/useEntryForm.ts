@@ -1,8 +1,9 @@
-import { type FieldReasons, Refusal } from '@naranhi/domain/api/refusal';
+import { type FieldReasons, type Reason, Refusal } from '@naranhi/domain/api/refusal';
 import { checkInput, parseInput } from '@naranhi/domain/api/validation';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
+  type FieldError,
   type FieldErrors,
   type FieldPath,
   type FieldValues,
@@ -48,6 +49,11 @@ export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Val
   discardDraft(): void;
 }
 
+interface WrongField<Values extends FieldValues> {
+  name: FieldPath<Values>;
+  reason: Reason;
+}
+
 /** A form that validates by the server's own rules, keeps its draft, and is safe to send twice. */
 export function useEntryForm<Values extends FieldValues, Schema extends z.ZodType>(
   options: EntryFormOptions<Values, Schema>,
@@ -58,24 +64,27 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
   const [isRestored, setIsRestored] = useState(draft.savedValues !== undefined);
   const [anchors] = useState(() => new Map<string, View>());
   const [outcome, setOutcome] = useState<{ failure?: unknown; fields: string[] }>({ fields: [] });
+  const lastFoundWrong = useRef<WrongField<Values>[]>([]);
 
-  const fieldFor = (path: string): FieldPath<Values> =>
-    fieldOf[path] ?? (path as FieldPath<Values>);
-  const reasonsAgainst = (values: Values): FieldReasons => ({
-    ...options.check?.(values)?.fields,
-    ...checkInput(schema, toInput(values)),
-  });
+  const errorFor = (reason: Reason): FieldError => ({ type: reason.code, message: explain(reason) });
+  const wrongFields = (reasons: FieldReasons): WrongField<Values>[] =>
+    Object.entries(reasons).map(([path, reason]) => ({
+      name: fieldOf[path] ?? (path as FieldPath<Values>),
+      reason,
+    }));
 
   const form = useForm<Values>({
     defaultValues: { ...options.initial, ...draft.savedValues } as DefaultValues<Values>,
     shouldFocusError: false,
     resolver(values) {
-      const reasons = Object.entries(reasonsAgainst(values));
-      if (reasons.length === 0) return { values, errors: {} };
+      const wrong = wrongFields({
+        ...options.check?.(values)?.fields,
+        ...checkInput(schema, toInput(values)),
+      });
+      lastFoundWrong.current = wrong;
+      if (wrong.length === 0) return { values, errors: {} };
       const errors: FieldErrors<Values> = {};
-      for (const [path, reason] of reasons) {
-        set(errors, fieldFor(path), { type: reason.code, message: explain(reason) });
-      }
+      for (const { name, reason } of wrong) set(errors, name, errorFor(reason));
       return { values: {}, errors };
     },
   });
@@ -86,26 +95,21 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
         formState: { values: true },
         callback({ values, type }) {
           draft.save(values);
-          // Mending one field can settle the error under another, as with a range of prices.
-          const wrong = [...anchors.keys()]
-            .map((name) => name as FieldPath<Values>)
-            .filter((name) => form.getFieldState(name).invalid);
-          if (type === 'change' && wrong.length > 0) void form.trigger(wrong);
+          if (type === 'change') recheckWrongFields(form, [...anchors.keys()] as FieldPath<Values>[]);
         },
       }),
     [form, draft, anchors],
   );
 
-  function showReasons(reasons: FieldReasons): void {
-    const entries = Object.entries(reasons).map(([path, reason]) => ({
-      name: fieldFor(path),
-      reason,
-    }));
-    for (const { name, reason } of entries) {
-      form.setError(name, { type: reason.code, message: explain(reason) });
-    }
-    const withNoField = entries.find(({ name }) => !anchors.has(name));
-    setOutcome({ failure: withNoField?.reason, fields: entries.map(({ name }) => name) });
+  function refuse(wrong: WrongField<Values>[]): void {
+    const withNoField = wrong.find(({ name }) => !anchors.has(name));
+    setOutcome({ failure: withNoField?.reason, fields: wrong.map(({ name }) => name) });
+  }
+
+  function showServerReasons(reasons: FieldReasons): void {
+    const wrong = wrongFields(reasons);
+    for (const { name, reason } of wrong) form.setError(name, errorFor(reason));
+    refuse(wrong);
   }
 
   async function send(values: Values): Promise<void> {
@@ -118,13 +122,13 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
     } catch (failure) {
       // The user has now been told that the earlier try arrived, and may send this as well.
       if (isRefusal(failure, 'already_sent')) draft.renewKey();
-      if (failure instanceof Refusal && failure.fields) showReasons(failure.fields);
+      if (failure instanceof Refusal && failure.fields) showServerReasons(failure.fields);
       else setOutcome({ failure, fields: [] });
     }
   }
 
   async function whenValid(action: (values: Values) => unknown): Promise<void> {
-    await form.handleSubmit(action, () => showReasons(reasonsAgainst(form.getValues())))();
+    await form.handleSubmit(action, () => refuse(lastFoundWrong.current))();
   }
 
   function discardDraft(): void {
@@ -146,4 +150,10 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
     anchors,
     keepsDraft: options.draftKey !== undefined,
   };
+}
+
+/** Mending one field can settle the error under another, as with a range of prices. */
+function recheckWrongFields<Values extends FieldValues>(form: UseFormReturn<Values>, names: FieldPath<Values>[]): void {
+  const wrong = names.filter((name) => form.getFieldState(name).invalid);
+  if (wrong.length > 0) void form.trigger(wrong);
 }
