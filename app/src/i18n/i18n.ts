@@ -3,7 +3,6 @@ import 'intl-pluralrules';
 
 import { type Language, LANGUAGES } from '@naranhi/domain/common/language';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 
 import { usePhoneStore } from '../stores/phone.store';
@@ -21,7 +20,7 @@ function languageInUse(): Language {
 }
 
 export function startTranslating(): void {
-  void i18next.use(initReactI18next).init({
+  void i18next.init({
     lng: languageInUse(),
     fallbackLng: 'en',
     resources: { en: { translation: textsIn('en') }, ko: { translation: textsIn('ko') } },

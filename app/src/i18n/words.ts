@@ -4,7 +4,7 @@ import { formatWon } from '@naranhi/domain/common/money';
 import { readAlias } from '@naranhi/domain/offers/alias';
 import { type District, DISTRICT_NAMES } from '@naranhi/domain/places/districts';
 import i18next, { type TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { Unreachable } from '../api/failures';
 import { type DateWords, dateWords } from './dates';
@@ -26,8 +26,17 @@ const NO_BREAK_SPACE = '\u00a0';
 const made: Partial<Record<Language, Words>> = {};
 
 export function useWords(): Words {
-  const language = useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
+  const language = useSyncExternalStore(followLanguage, currentLanguage);
   return (made[language] ??= wordsIn(language));
+}
+
+function currentLanguage(): Language {
+  return i18next.language === 'ko' ? 'ko' : 'en';
+}
+
+function followLanguage(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
 }
 
 function wordsIn(language: Language): Words {
