@@ -33,9 +33,11 @@ export function IconButton({ icon, label, onPress, tone, count, disabled }: Prop
       ) : (
         <Icon name={icon} size={24} color="heading" />
       )}
-      <View aria-hidden style={tone ? styles.discCorner : styles.iconCorner}>
-        <CountBadge count={count ?? 0} />
-      </View>
+      {count !== undefined && (
+        <View aria-hidden style={tone ? styles.discCorner : styles.iconCorner}>
+          <CountBadge count={count} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -22,12 +22,25 @@ interface RowProps extends Props {
 }
 
 /** Children side by side. */
-export function Row({ spread, wrap, style, ...props }: RowProps): ReactElement {
+export function Row({
+  gap = 8,
+  align = 'center',
+  grow,
+  spread,
+  wrap,
+  style,
+  ...props
+}: RowProps): ReactElement {
   return (
-    <Stack
-      gap={8}
-      align="center"
-      style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]}
+    <View
+      style={[
+        styles.row,
+        { gap, alignItems: align },
+        grow && styles.grow,
+        spread && styles.spread,
+        wrap && styles.wrap,
+        style,
+      ]}
       {...props}
     />
   );
