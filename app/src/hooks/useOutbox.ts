@@ -1,5 +1,5 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
 import { nanoid } from 'nanoid/non-secure';
+import { create } from 'zustand';
 
 import { sendMessage } from '../services/chat.service';
 import {
@@ -11,22 +11,31 @@ import {
 import { useOnConnect } from './useServerEvent';
 import { addToThread } from './useThread';
 
-const DELIVERY = ['delivery'];
+/** By a message's client id. Not stored, since nothing is on its way after a restart. */
+const useIsOnItsWay = create<Record<string, boolean>>(() => ({}));
 
-function useDeliver(): (message: UnsentMessage) => Promise<unknown> {
-  return useMutation({
-    mutationKey: DELIVERY,
-    mutationFn: sendMessage,
-    onSuccess: (message) => addToThread(message.chatId, [message]),
-  }).mutateAsync;
+async function deliver(message: UnsentMessage): Promise<void> {
+  useIsOnItsWay.setState({ [message.clientId]: true });
+  try {
+    addToThread(message.chatId, [await sendMessage(message)]);
+  } catch (failure) {
+    useIsOnItsWay.setState({ [message.clientId]: false });
+    throw failure;
+  }
 }
 
 // The message stays in its thread, marked "not sent", which says all that there is to say.
 function leaveUnsent(): void {}
 
+/** A message is stored before it is sent, and forgotten only when the server has it. */
+export function sendThroughOutbox(chatId: string, body: string): void {
+  const message = { chatId, clientId: nanoid(), body };
+  keepUnsent(message);
+  deliver(message).catch(leaveUnsent);
+}
+
 /** Sends whatever is waiting, in order, each time the socket connects. */
 export function useResendOnConnect(): void {
-  const deliver = useDeliver();
   useOnConnect(async () => {
     for (const message of useUnsentStore.getState().messages) {
       await deliver(message).catch(leaveUnsent);
@@ -35,30 +44,18 @@ export function useResendOnConnect(): void {
 }
 
 export interface Outbox {
-  waiting: (UnsentMessage & { isOnItsWay: boolean })[];
-  send(body: string): void;
-  retry(message: UnsentMessage): Promise<unknown>;
+  waiting: (UnsentMessage & { isOnItsWay?: boolean })[];
+  retry(message: UnsentMessage): Promise<void>;
   discard(message: UnsentMessage): void;
 }
 
-/** A message is stored before it is sent, and forgotten only when the server has it. */
 export function useOutbox(chatId: string): Outbox {
-  const deliver = useDeliver();
   const unsent = useUnsentStore((state) => state.messages);
-  const onTheirWay = useMutationState({
-    filters: { mutationKey: DELIVERY, status: 'pending' },
-    select: ({ state }) => (state.variables as UnsentMessage).clientId,
-  });
-
+  const isOnItsWay = useIsOnItsWay();
   return {
     waiting: unsent
       .filter((message) => message.chatId === chatId)
-      .map((message) => ({ ...message, isOnItsWay: onTheirWay.includes(message.clientId) })),
-    send(body) {
-      const message = { chatId, clientId: nanoid(), body };
-      keepUnsent(message);
-      deliver(message).catch(leaveUnsent);
-    },
+      .map((message) => ({ ...message, isOnItsWay: isOnItsWay[message.clientId] })),
     retry: deliver,
     discard: ({ clientId }) => forgetUnsent([clientId]),
   };

@@ -1,6 +1,6 @@
 import type { Message } from '@naranhi/domain/chat/message';
 import { completeUpTo, mergeMessages } from '@naranhi/domain/chat/thread';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { notifyManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { queryClient } from '../api/cache';
@@ -10,6 +10,7 @@ import {
   joinChat,
   markChatRead,
 } from '../services/chat.service';
+import { useSessionStore } from '../stores/session.store';
 import { forgetUnsent } from '../stores/unsent.store';
 import { MY_DEALS } from './useDeals';
 import { useIsInView } from './useIsInView';
@@ -27,8 +28,11 @@ function storedThread(chatId: string): Message[] {
 /** The one way in for messages, whether fetched, pushed or confirmed. Gives the whole thread. */
 export function addToThread(chatId: string, arrivals: Message[]): Message[] {
   const thread = mergeMessages(storedThread(chatId), arrivals);
-  queryClient.setQueryData(keyOf(chatId), thread);
-  forgetUnsent(arrivals.map(({ clientId }) => clientId));
+  // Screens hear of a query's change a moment later. The outbox waits too, or a bubble would blink.
+  notifyManager.batch(() => {
+    queryClient.setQueryData(keyOf(chatId), thread);
+    notifyManager.schedule(() => forgetUnsent(arrivals.map(({ clientId }) => clientId)));
+  });
   return thread;
 }
 
@@ -36,7 +40,7 @@ export function receiveMessage(message: Message): void {
   const thread = addToThread(message.chatId, [message]);
   const hasGap = completeUpTo(thread) !== thread.at(-1)?.seq;
   if (hasGap) void queryClient.invalidateQueries({ queryKey: keyOf(message.chatId) });
-  refreshUnreadCounts();
+  if (message.senderId !== useSessionStore.getState().session?.userId) refreshUnreadCounts();
 }
 
 function refreshUnreadCounts(): void {

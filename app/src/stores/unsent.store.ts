@@ -17,7 +17,8 @@ export function keepUnsent(message: UnsentMessage): void {
 }
 
 export function forgetUnsent(clientIds: (string | null)[]): void {
-  useUnsentStore.setState(({ messages }) => ({
-    messages: messages.filter(({ clientId }) => !clientIds.includes(clientId)),
-  }));
+  const before = useUnsentStore.getState().messages;
+  const messages = before.filter(({ clientId }) => !clientIds.includes(clientId));
+  // Every message that arrives comes by here, and every change is written to the disk.
+  if (messages.length < before.length) useUnsentStore.setState({ messages });
 }

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 
 import { Composer } from '../../components/ui/Composer';
 import { useDraftText } from '../../hooks/useDraftText';
-import { useOutbox } from '../../hooks/useOutbox';
+import { sendThroughOutbox } from '../../hooks/useOutbox';
 import { useWords } from '../../i18n/words';
 
 export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
   const { t } = useWords();
   const { text, setText } = useDraftText(`chat.${chatId}`);
-  const outbox = useOutbox(chatId);
 
   function send(): void {
-    outbox.send(text.trim());
+    sendThroughOutbox(chatId, text.trim());
     setText('');
   }
 

@@ -1,5 +1,5 @@
 import type { Message } from '@naranhi/domain/chat/message';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MessageRow } from '../../components/chat/MessageRow';
@@ -16,7 +16,7 @@ import { useWords } from '../../i18n/words';
 import { GUTTER } from '../../theme/shape';
 
 /** The screens' worth of messages that stay drawn. A new message moves every one of them. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 /** An inverted list: its header is at the bottom of the screen, and its end at the top. */
 export function ChatThread({ chatId }: { chatId: string }): ReactElement {
@@ -83,9 +83,9 @@ function Unsent({ chatId, onWritten }: { chatId: string; onWritten(): void }): R
   return <UnsentRows outbox={outbox} />;
 }
 
-function Gap(): ReactElement {
+const Gap = memo(function Gap(): ReactElement {
   return <View style={styles.gap} />;
-}
+});
 
 const styles = StyleSheet.create({
   thread: { paddingHorizontal: GUTTER, paddingBottom: 12 },
