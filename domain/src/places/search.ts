@@ -31,7 +31,7 @@ export function searchKeyOf(names: string[]): string {
 
 /** Also matches initial consonants (ㅎㄹㅇ), and a last syllable that is still being typed. */
 function patternOf(text: string): RegExp {
-  return getRegExp(text, { initialSearch: true });
+  return getRegExp(text, { initialSearch: true, ignoreCase: false });
 }
 
 function isNamedBy(name: string): (place: Place) => boolean {
@@ -68,15 +68,11 @@ export function searchPlaces(places: Place[], query: string): Place[] {
   const name = simplifyName(query).replace(UNFINISHED_APARTMENT, '$1');
   if (name === '') return [];
 
-  const words = query.normalize('NFC').split(/\s+/).filter(simplifyName).map(isDescribedBy);
-  const holdsAllWords = (place: Place): boolean => words.every((describes) => describes(place));
+  const named = places.filter(isNamedBy(name));
+  if (named.length >= MAX_RESULTS) return named.slice(0, MAX_RESULTS);
 
-  const found = new Set<Place>();
-  for (const matches of [isNamedBy(name), holdsAllWords]) {
-    for (const place of places) {
-      if (found.size === MAX_RESULTS) break;
-      if (matches(place)) found.add(place);
-    }
-  }
-  return found.size > 0 ? [...found] : shortenedTo(name, places);
+  const words = query.normalize('NFC').split(/\s+/).filter(simplifyName);
+  const described = words.reduce((left, word) => left.filter(isDescribedBy(word)), places);
+  const found = new Set([...named, ...described.slice(0, MAX_RESULTS)]);
+  return found.size > 0 ? [...found].slice(0, MAX_RESULTS) : shortenedTo(name, places);
 }
