@@ -1,7 +1,7 @@
 import { bestToCompare, rankOffers } from '@naranhi/domain/comparing/ranking';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { OwnRequest } from '@naranhi/domain/requests/request';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { both, type Loading } from '../utils/loading';
 import { useReceivedOffers } from './useReceivedOffers';
@@ -17,12 +17,16 @@ export interface Compared {
 export function useCompared(requestId: string, tickedIds: string[]): Loading<Compared> {
   const query = both(useOwnRequest(requestId), useReceivedOffers(requestId));
   const [ids, setIds] = useState(tickedIds.length > 0 ? tickedIds : null);
-  if (!query.data) return { ...query, data: undefined };
+  const [request, received] = query.data ?? [];
 
-  const [request, received] = query.data;
-  const offers = ids
-    ? received.filter(({ id }) => ids.includes(id))
-    : bestToCompare(request, received);
-  if (!ids) setIds(offers.map(({ id }) => id));
-  return { ...query, data: { request, offers: rankOffers(request, offers) } };
+  const data = useMemo(() => {
+    if (!request || !received) return undefined;
+    const offers = ids
+      ? received.filter(({ id }) => ids.includes(id))
+      : bestToCompare(request, received);
+    return { request, offers: rankOffers(request, offers) };
+  }, [request, received, ids]);
+
+  if (data && !ids) setIds(data.offers.map(({ id }) => id));
+  return { ...query, data };
 }

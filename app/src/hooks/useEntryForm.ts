@@ -66,7 +66,10 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
   const [outcome, setOutcome] = useState<{ failure?: unknown; fields: string[] }>({ fields: [] });
   const lastFoundWrong = useRef<WrongField<Values>[]>([]);
 
-  const errorFor = (reason: Reason): FieldError => ({ type: reason.code, message: explain(reason) });
+  const errorFor = (reason: Reason): FieldError => ({
+    type: reason.code,
+    message: explain(reason),
+  });
   const wrongFields = (reasons: FieldReasons): WrongField<Values>[] =>
     Object.entries(reasons).map(([path, reason]) => ({
       name: fieldOf[path] ?? (path as FieldPath<Values>),
@@ -95,7 +98,8 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
         formState: { values: true },
         callback({ values, type }) {
           draft.save(values);
-          if (type === 'change') recheckWrongFields(form, [...anchors.keys()] as FieldPath<Values>[]);
+          if (type === 'change')
+            recheckWrongFields(form, [...anchors.keys()] as FieldPath<Values>[]);
         },
       }),
     [form, draft, anchors],
@@ -153,7 +157,10 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
 }
 
 /** Mending one field can settle the error under another, as with a range of prices. */
-function recheckWrongFields<Values extends FieldValues>(form: UseFormReturn<Values>, names: FieldPath<Values>[]): void {
+function recheckWrongFields<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  names: FieldPath<Values>[],
+): void {
   const wrong = names.filter((name) => form.getFieldState(name).invalid);
   if (wrong.length > 0) void form.trigger(wrong);
 }

@@ -1,6 +1,8 @@
 import { DEPOSIT_RATE_PCT } from '@naranhi/domain/comparing/apartmentCost';
-import type { RentTie } from '@naranhi/domain/comparing/rentTies';
-import type { ReactElement } from 'react';
+import { rentTies } from '@naranhi/domain/comparing/rentTies';
+import type { Offer } from '@naranhi/domain/offers/offer';
+import type { RequestTerms } from '@naranhi/domain/requests/request';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
@@ -10,15 +12,19 @@ import { IconButton } from '../ui/IconButton';
 import { Divider, Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-interface Props {
+interface TiesProps {
+  request: RequestTerms;
+  offers: Offer[];
+}
+
+interface Props extends TiesProps {
   ratePct: number;
-  ties: RentTie[];
   onChange(ratePct: number): void;
 }
 
 /** The rate at which deposits count as rent, and the rates at which the best offer changes. */
-export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
-  const { t, alias } = useWords();
+export function DepositRate({ request, offers, ratePct, onChange }: Props): ReactElement {
+  const { t } = useWords();
   const { min, max, step } = DEPOSIT_RATE_PCT;
   return (
     <Card style={styles.card}>
@@ -46,7 +52,17 @@ export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
         />
       </Row>
       <Divider />
-      {ties.length === 0 && <Text step="caption">{t('compare.rate.noTie', { min, max })}</Text>}
+      <Ties request={request} offers={offers} />
+    </Card>
+  );
+}
+
+const Ties = memo(function Ties({ request, offers }: TiesProps): ReactElement {
+  const { t, alias } = useWords();
+  const ties = rentTies(request, offers);
+  return (
+    <>
+      {ties.length === 0 && <Text step="caption">{t('compare.rate.noTie', DEPOSIT_RATE_PCT)}</Text>}
       {ties.map(({ ratePct: rate, betterBelow, betterAbove }) => (
         <Row accessible wrap key={betterBelow.id + betterAbove.id} gap={10}>
           <Badge tone="info" label={t('compare.rate.tie', { rate })} />
@@ -58,9 +74,9 @@ export function DepositRate({ ratePct, ties, onChange }: Props): ReactElement {
           </Text>
         </Row>
       ))}
-    </Card>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 8, marginBottom: 4, padding: 12 },

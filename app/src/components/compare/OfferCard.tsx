@@ -1,10 +1,12 @@
 import type { Instant } from '@naranhi/domain/common/time';
+import { COMPARED } from '@naranhi/domain/comparing/ranking';
 import { offerStatusAt } from '@naranhi/domain/offers/lifeCycle';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestSummary } from '@naranhi/domain/requests/request';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Ticks } from '../../hooks/useTicks';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { OfferStatusBadge } from '../requests/StatusBadges';
@@ -17,7 +19,10 @@ import { Touchable } from '../ui/Touchable';
 import { SenderAlias } from './Sender';
 import { summariseOffer } from './wording/offerSummary';
 
-interface SummaryProps {
+/** Reaches the cards past their list, which a tick would otherwise redraw. */
+export const TickedOffers = createContext<Ticks>({ tickedIds: [], toggleTick() {} });
+
+interface Props {
   request: RequestSummary;
   offer: Offer;
   now: Instant;
@@ -26,14 +31,28 @@ interface SummaryProps {
   onOpen(id: string): void;
 }
 
-interface Props extends SummaryProps {
+interface FrameProps extends Props {
   isTicked: boolean;
   canTick: boolean;
   onTick(id: string): void;
 }
 
-/** A row of the offer list. Memoised, so that a tick redraws one row and not hundreds. */
-export const OfferCard = memo(function OfferCard(props: Props): ReactElement {
+/** A row of the offer list. */
+export function OfferCard(props: Props): ReactElement {
+  const { offer, hasTick } = props;
+  const { tickedIds, toggleTick } = use(TickedOffers);
+  return (
+    <Frame
+      {...props}
+      isTicked={hasTick && tickedIds.includes(offer.id)}
+      canTick={offer.status === 'sent' && tickedIds.length < COMPARED.max}
+      onTick={toggleTick}
+    />
+  );
+}
+
+/** Memoised, so that a tick redraws one row's frame, and no row's summary. */
+const Frame = memo(function Frame(props: FrameProps): ReactElement {
   const { isTicked, canTick, onTick, ...summary } = props;
   const { offer, hasTick } = summary;
   const { t, alias } = useWords();
@@ -56,7 +75,7 @@ export const OfferCard = memo(function OfferCard(props: Props): ReactElement {
   );
 });
 
-const Summary = memo(function Summary(props: SummaryProps): ReactElement {
+const Summary = memo(function Summary(props: Props): ReactElement {
   const { request, offer, now, isNew, hasTick, onOpen } = props;
   const words = useWords();
   const { price, qualifier, detail, tags } = summariseOffer(request, offer, words);
@@ -82,8 +101,8 @@ const Summary = memo(function Summary(props: SummaryProps): ReactElement {
       {detail !== undefined && <Text step="small">{detail}</Text>}
       {tags.length > 0 && (
         <Row wrap gap={6} style={styles.spaced}>
-          {tags.map((tag) => (
-            <Badge key={tag.label} {...tag} />
+          {tags.map((tag, place) => (
+            <Badge key={place} {...tag} />
           ))}
         </Row>
       )}

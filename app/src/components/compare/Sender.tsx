@@ -1,6 +1,6 @@
 import type { MarketRole } from '@naranhi/domain/accounts/roles';
 import type { Offer } from '@naranhi/domain/offers/offer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWords } from '../../i18n/words';
@@ -23,18 +23,23 @@ export function SenderAvatar({ offer, size }: { offer: Offer; size: number }): R
 
 /** The alias, with a mark if the sender is a verified professional. */
 export function SenderAlias({ offer, step }: { offer: Offer; step: TypeStep }): ReactElement {
-  const { t, alias } = useWords();
+  const { alias } = useWords();
   return (
     <Row gap={3} style={styles.alias}>
       <Text step={step}>{alias(offer.alias)}</Text>
-      {offer.isVerified && (
-        <View role="img" aria-label={t('market.verified')}>
-          <Icon name="check-decagram" size={15} color="control" />
-        </View>
-      )}
+      {offer.isVerified && <VerifiedMark />}
     </Row>
   );
 }
+
+const VerifiedMark = memo(function VerifiedMark(): ReactElement {
+  const { t } = useWords();
+  return (
+    <View role="img" aria-label={t('market.verified')}>
+      <Icon name="check-decagram" size={15} color="control" />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   alias: { flexShrink: 1 },

@@ -1,9 +1,8 @@
 import { DEPOSIT_RATE_PCT } from '@naranhi/domain/comparing/apartmentCost';
-import { rentTies } from '@naranhi/domain/comparing/rentTies';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import { isApartment } from '@naranhi/domain/requests/request';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DepositRate } from '../../components/compare/DepositRate';
@@ -82,16 +81,23 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   );
   const rows = differencesOnly ? allRows.filter(differs) : allRows;
 
-  function select({ id, status }: Offer): void {
-    if (status === 'selected' && request.dealId)
-      navigation.navigate('DealRoom', { id: request.dealId });
-    else setSelectingId(id);
-  }
+  const { dealId } = request;
+  const open = useCallback(
+    ({ id }: Offer) => navigation.navigate('OfferDetail', { id }),
+    [navigation],
+  );
+  const select = useCallback(
+    ({ id, status }: Offer) => {
+      if (status === 'selected' && dealId) navigation.navigate('DealRoom', { id: dealId });
+      else setSelectingId(id);
+    },
+    [navigation, dealId],
+  );
 
   const above = (
     <>
       {isApartment(request) && request.aptFields.method === 'monthly' && (
-        <DepositRate ratePct={ratePct} ties={rentTies(request, offers)} onChange={onRateChange} />
+        <DepositRate request={request} offers={offers} ratePct={ratePct} onChange={onRateChange} />
       )}
       <Reading runs={readingOf(request, offers, words, ratePct)} />
       <SwitchRow
@@ -115,7 +121,7 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
         rows={rows}
         above={above}
         below={below}
-        onOpen={({ id }) => navigation.navigate('OfferDetail', { id })}
+        onOpen={open}
         onExplain={setExplained}
         onSelect={select}
       />

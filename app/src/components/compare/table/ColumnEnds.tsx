@@ -1,28 +1,59 @@
 import { isEstimate } from '@naranhi/domain/comparing/ranking';
 import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useWords, type Words } from '../../../i18n/words';
 import { dotted } from '../../../utils/dotted';
 import { OfferStatusBadge } from '../../requests/StatusBadges';
+import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { SenderAlias, SenderAvatar } from '../Sender';
+import { COLUMN_GAP } from './columns';
 
 interface Props {
-  offer: Offer;
-  onPress(): void;
+  offers: Offer[];
+  columnWidth: number;
+  onPress(offer: Offer): void;
 }
 
-export function ColumnHead({
-  request,
-  offer,
-  onPress,
-}: Props & { request: RequestTerms }): ReactElement {
+export const ColumnHeads = memo(function ColumnHeads(
+  props: Props & { request: RequestTerms },
+): ReactElement {
+  return (
+    <Row gap={COLUMN_GAP} align="flex-start">
+      {props.offers.map((offer) => (
+        <Touchable
+          key={offer.id}
+          onPress={() => props.onPress(offer)}
+          style={[styles.head, { width: props.columnWidth }]}
+        >
+          <ColumnHead request={props.request} offer={offer} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+});
+
+export const SelectButtons = memo(function SelectButtons(props: Props): ReactElement {
+  return (
+    <ActionBar>
+      <Row gap={COLUMN_GAP} align="flex-start">
+        {props.offers.map((offer) => (
+          <View key={offer.id} style={{ width: props.columnWidth }}>
+            <SelectButton offer={offer} onPress={() => props.onPress(offer)} />
+          </View>
+        ))}
+      </Row>
+    </ActionBar>
+  );
+});
+
+function ColumnHead({ request, offer }: { request: RequestTerms; offer: Offer }): ReactElement {
   const words = useWords();
   const { status, dealBand: band } = offer;
   const caption = dotted(
@@ -30,7 +61,7 @@ export function ColumnHead({
     band > 0 && words.t('compare.deals', { band }),
   );
   return (
-    <Touchable onPress={onPress} style={styles.head}>
+    <>
       <SenderAvatar offer={offer} size={34} />
       <SenderAlias offer={offer} step="strong" />
       {status === 'sent' ? (
@@ -40,7 +71,7 @@ export function ColumnHead({
           <OfferStatusBadge status={status} />
         </Row>
       )}
-    </Touchable>
+    </>
   );
 }
 
@@ -52,7 +83,7 @@ function kindOf(request: RequestTerms, offer: Offer, { t }: Words): string | und
 }
 
 /** A withdrawn offer's button still answers, so that the owner can be told why not. */
-export function SelectButton({ offer, onPress }: Props): ReactElement {
+function SelectButton({ offer, onPress }: { offer: Offer; onPress(): void }): ReactElement {
   const { t, alias } = useWords();
   if (offer.status === 'selected')
     return <Button label={t('compare.dealRoom')} onPress={onPress} />;

@@ -5,14 +5,10 @@ import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { colors } from '../../../theme/colors';
 import { GUTTER } from '../../../theme/shape';
-import { ActionBar } from '../../ui/ActionBar';
-import { Row, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import type { ComparisonRow } from '../wording/comparison';
-import { ColumnHead, SelectButton } from './ColumnEnds';
+import { ColumnHeads, SelectButtons } from './ColumnEnds';
 import { COLUMN_GAP, columnWidthFor, tableWidthFor } from './columns';
-import { CostBars, CostLegend, hasCostBars } from './CostBars';
-import { TableCell } from './TableCell';
+import { TableRow } from './TableRow';
 
 interface Props {
   request: RequestTerms;
@@ -42,19 +38,9 @@ export function ComparisonTable(props: Props): ReactElement {
     [scrolledX],
   );
 
-  const column = { width: columnWidthFor(rows, offers.length, screen) };
-  const tableWidth = tableWidthFor(column.width, offers.length, screen.width);
+  const columnWidth = columnWidthFor(rows, offers.length, screen);
+  const tableWidth = tableWidthFor(columnWidth, offers.length, screen.width);
   const stayingPut = { width: screen.width - 2 * GUTTER, transform: [{ translateX: scrolledX }] };
-
-  const forEachOffer = (draw: (offer: Offer) => ReactElement): ReactElement => (
-    <Row gap={COLUMN_GAP} align="flex-start">
-      {offers.map((offer) => (
-        <View key={offer.id} style={column}>
-          {draw(offer)}
-        </View>
-      ))}
-    </Row>
-  );
 
   return (
     <Animated.ScrollView
@@ -62,7 +48,7 @@ export function ComparisonTable(props: Props): ReactElement {
       bounces={false}
       overScrollMode="never"
       scrollEnabled={tableWidth > screen.width}
-      snapToInterval={column.width + COLUMN_GAP}
+      snapToInterval={columnWidth + COLUMN_GAP}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={1}
@@ -72,46 +58,26 @@ export function ComparisonTable(props: Props): ReactElement {
         <ScrollView stickyHeaderIndices={[1]} showsVerticalScrollIndicator={false}>
           <Animated.View style={[styles.across, stayingPut]}>{props.above}</Animated.View>
           <View style={styles.heads}>
-            {forEachOffer((offer) => (
-              <ColumnHead request={request} offer={offer} onPress={() => props.onOpen(offer)} />
-            ))}
+            <ColumnHeads
+              request={request}
+              offers={offers}
+              columnWidth={columnWidth}
+              onPress={props.onOpen}
+            />
           </View>
           {rows.map((row) => (
-            <Stack key={row.name} gap={4} style={styles.row}>
-              <Animated.View style={stayingPut}>
-                <Text role="heading" step="capitals">
-                  {row.label}
-                </Text>
-              </Animated.View>
-              <Row gap={COLUMN_GAP} align="flex-start">
-                {row.cells.map((cell) => (
-                  <View key={cell.offer.id} style={column}>
-                    <TableCell
-                      request={request}
-                      row={row}
-                      cell={cell}
-                      onExplain={props.onExplain}
-                    />
-                  </View>
-                ))}
-              </Row>
-              {hasCostBars(row) && (
-                <>
-                  <CostBars row={row} columnWidth={column.width} />
-                  <Animated.View style={stayingPut}>
-                    <CostLegend row={row} />
-                  </Animated.View>
-                </>
-              )}
-            </Stack>
+            <TableRow
+              key={row.name}
+              request={request}
+              row={row}
+              columnWidth={columnWidth}
+              stayingPut={stayingPut}
+              onExplain={props.onExplain}
+            />
           ))}
           <Animated.View style={[styles.across, stayingPut]}>{props.below}</Animated.View>
         </ScrollView>
-        <ActionBar>
-          {forEachOffer((offer) => (
-            <SelectButton offer={offer} onPress={() => props.onSelect(offer)} />
-          ))}
-        </ActionBar>
+        <SelectButtons offers={offers} columnWidth={columnWidth} onPress={props.onSelect} />
       </View>
     </Animated.ScrollView>
   );
@@ -125,11 +91,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
     backgroundColor: colors.page,
-  },
-  row: {
-    marginHorizontal: GUTTER,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.field,
   },
 });

@@ -1,7 +1,7 @@
 import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
 import { MOVING_SERVICES, type Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWords, type Words } from '../../../i18n/words';
@@ -19,15 +19,11 @@ interface Props {
   request: RequestTerms;
   row: ComparisonRow;
   cell: Cell;
+  width: number;
   onExplain(offer: Offer): void;
 }
 
-export const TableCell = memo(function TableCell({
-  request,
-  row,
-  cell,
-  onExplain,
-}: Props): ReactElement {
+export function TableCell({ request, row, cell, width, onExplain }: Props): ReactElement {
   const words = useWords();
   const { offer, fact, distanceKrw } = cell;
   const isService = MOVING_SERVICES.some((service) => service === row.name);
@@ -78,16 +74,16 @@ export const TableCell = memo(function TableCell({
       aria-label={spoken}
       accessibilityHint={words.t('compare.arithmetic')}
       onPress={() => onExplain(offer)}
-      style={styles.cell}
+      style={[styles.cell, { width }]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={spoken} style={styles.cell}>
+    <View accessible aria-label={spoken} style={[styles.cell, { width }]}>
       {content}
     </View>
   );
-});
+}
 
 /** A word for the best value, or else the distance from it. */
 function describeStanding(
