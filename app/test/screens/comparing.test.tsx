@@ -3,6 +3,7 @@ import { offersApi } from '@naranhi/domain/offers/api';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import {
   agentOffer,
+  directOffer,
   findRequest,
   inDays,
   phoneOffer,
@@ -10,17 +11,27 @@ import {
 } from '@naranhi/domain/test/builders';
 import {
   CHEAP_DEVICE,
+  LARGE_DEPOSIT,
   PHONE_WITH_CONDITIONS,
   PLAIN_PHONE,
+  rentSearch,
+  SMALL_DEPOSIT,
 } from '@naranhi/domain/test/comparing/examples';
 import { offerOn, requestWithOffers, select } from '@naranhi/domain/test/steps';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { market } from '../support/market';
 import { openApp, tap } from '../support/openApp';
 
 const TWO_PHONES = { offers: [CHEAP_DEVICE, PLAIN_PHONE] };
 const THREE_PHONES = { offers: [PHONE_WITH_CONDITIONS, PLAIN_PHONE, CHEAP_DEVICE] };
+const TWO_RENTS = { terms: rentSearch(), role: 'agent', offers: [SMALL_DEPOSIT, LARGE_DEPOSIT] };
+const TWO_AGENTS = {
+  terms: sellRequest(),
+  role: 'agent',
+  offers: [agentOffer(), agentOffer({ commissionPct: 0.5 })],
+};
 
 async function openRequest(options) {
   const scene = await requestWithOffers(market, options);
@@ -82,6 +93,29 @@ describe('the offer list', () => {
     expect(aliasesShown()).toEqual(aliasesOf(offers[1], offers[0], arrival));
   });
 
+  test('has nothing to tick while there is only one offer', async () => {
+    await openRequest();
+
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  test('says which part of a rent is the deposit', async () => {
+    await openRequest(TWO_RENTS);
+
+    expect(screen.getByText('₩50,000,000 deposit, ₩1,500,000 rent')).toBeVisible();
+  });
+
+  test('keeps a tick with its offer when the order changes', async () => {
+    const { offer } = await openRequest(TWO_PHONES);
+    await tap(`Compare ${offer.alias}`, 'checkbox');
+
+    await tap('Price, lowest first', 'radio');
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+      `Compare ${offer.alias}`,
+    );
+  });
+
   test('takes no fifth tick', async () => {
     const { offers } = await openRequest({ offers: Array(5).fill(PLAIN_PHONE) });
 
@@ -128,6 +162,33 @@ describe('the comparison', () => {
     await tap(/₩1,839,000/);
 
     expect(await screen.findByText('₩109,000 × 6 months')).toBeOnTheScreen();
+  });
+
+  test('explains the amount that was tapped, and no other', async () => {
+    await openComparison(TWO_AGENTS);
+
+    await tap(/Commission with VAT, ₩5,324,000/);
+
+    const sheet = await screen.findByLabelText('How it adds up');
+    expect(sheet).toHaveTextContent(/Commission with VAT₩5,324,000/);
+    expect(sheet).not.toHaveTextContent(/You keep/);
+  });
+
+  test('calls an agent’s commission only the lowest quote, beside a bid that has none', async () => {
+    const { request } = await openRequest(TWO_AGENTS);
+    await offerOn(request, await market.person('consumer'), directOffer());
+
+    await tap('Compare 3 offers');
+
+    expect(await screen.findByLabelText(/₩5,324,000, Lowest quote/)).toBeVisible();
+  });
+
+  test('works rents out again at another deposit rate', async () => {
+    await openComparison(TWO_RENTS);
+
+    await tap('Lower the rate');
+
+    expect(screen.getByText('₩1,687,500')).toBeVisible();
   });
 
   test('can leave out the terms on which all offers agree', async () => {
@@ -181,7 +242,39 @@ describe('the comparison', () => {
   });
 });
 
+describe('the comparison on a phone 360 wide', () => {
+  const usual = Dimensions.get('window');
+  afterEach(() => Dimensions.set({ window: usual }));
+
+  async function cellAt(fontScale) {
+    Dimensions.set({ window: { ...usual, width: 360, fontScale } });
+    await openComparison(THREE_PHONES);
+    return screen.getByRole('button', { name: /counted, ₩1,839,000/ });
+  }
+
+  test('fits three offers side by side in text of the usual size', async () => {
+    expect(await cellAt(1)).toHaveStyle({ width: 101 });
+  });
+
+  test('widens its columns for text twice as large, with the next one peeking in', async () => {
+    expect(await cellAt(2)).toHaveStyle({ width: 244 });
+  });
+
+  test('keeps a column within the screen in the largest text', async () => {
+    expect(await cellAt(3.5)).toHaveStyle({ width: 320 });
+  });
+});
+
 describe('selecting', () => {
+  test('the only offer can be put off, to wait for more', async () => {
+    await openRequest();
+    await tap('View the offer');
+
+    await tap('Select this offer');
+
+    expect(await screen.findByText('Wait for more offers')).toBeOnTheScreen();
+  });
+
   test('first says what is revealed and how many are declined', async () => {
     const { offer } = await openComparison(THREE_PHONES);
 

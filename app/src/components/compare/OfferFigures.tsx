@@ -17,6 +17,7 @@ import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { FigureCard } from './FigureCard';
 import { describeLimit } from './wording/apartmentFacts';
+import type { FactName } from './wording/fact';
 
 interface Props {
   request: RequestTerms;
@@ -46,28 +47,42 @@ export function OfferFigures(props: Props): ReactElement {
   );
 }
 
+/** The arithmetic of one amount in a comparison. */
+export function Arithmetic({ of, ...props }: Props & { of: FactName }): ReactElement {
+  const { request, terms } = props;
+  if (of === 'twoYearCost') return <FigureCard isMain figure={twoYearCost(terms)} />;
+  if (of === 'commission' && isApartment(request))
+    return <Fee isMain request={request} terms={terms} />;
+  return <OfferFigures {...props} />;
+}
+
 function whyNothingIsAdded({ request, offererRole }: Props, { t }: Words): string | undefined {
   if (request.category === 'moving') return t('compare.wholePrice');
   return offererRole === 'consumer' ? t('compare.noCommission') : undefined;
 }
 
-function Fee({
-  request,
-  terms,
-}: {
+interface FeeProps {
   request: ApartmentTerms;
   terms: OfferTerms;
-}): ReactElement | null {
+  isMain?: boolean;
+}
+
+function Fee({ request, terms, isMain }: FeeProps): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const fee = feeOn(request, terms);
   if (!fee) return null;
 
+  const isRent = request.aptFields.method === 'monthly';
   const quote = { rate: terms.commissionPct, limit: describeLimit(fee.legal, words) };
   return (
     <>
-      {request.aptFields.method === 'monthly' && (
-        <FigureCard figure={commission(request, terms)} footnote={t('compare.rentCountsAs')} />
+      {(isMain || isRent) && (
+        <FigureCard
+          isMain={isMain}
+          figure={commission(request, terms)}
+          footnote={isRent ? t('compare.rentCountsAs') : undefined}
+        />
       )}
       {fee.isLimitedByLaw && (
         <Notice icon="scale-balance">{t('compare.limitedByLaw', quote)}</Notice>

@@ -13,6 +13,7 @@ export const compare = strings({
       'Tap an underlined amount to see its arithmetic. + and − give the distance from the best value in the row.',
     arithmetic: 'How it adds up',
     lowest: 'Lowest',
+    lowestQuote: 'Lowest quote',
     highestBid: 'Highest bid',
     highestEstimate: 'Top estimate',
     estimate: 'Estimate',
@@ -106,7 +107,7 @@ export const compare = strings({
       raise: 'Raise the rate',
       tie: 'Tie at {{rate}}%',
       eitherSide: 'Below it, {{below}} wins\nAbove it, {{above}} wins',
-      noTie: 'There is no tie for best at any rate from {{min}}% to {{max}}%.',
+      noTie: 'The best offer stays the best at any rate from {{min}}% to {{max}}%.',
     },
     readings: {
       tooFew: 'Fewer than two of these offers still stand, so there is nothing to compare.',
@@ -150,6 +151,7 @@ export const compare = strings({
     howToRead: '밑줄 친 금액을 누르면 계산 과정이 나와요. +와 −는 가장 좋은 값과의 차이예요.',
     arithmetic: '이렇게 계산했어요',
     lowest: '최저',
+    lowestQuote: '중개사 중 최저',
     highestBid: '최고 제안가',
     highestEstimate: '최고 예상가',
     estimate: '예상가',
@@ -239,7 +241,7 @@ export const compare = strings({
       raise: '환산율 올리기',
       tie: '{{rate}}%에서 동일',
       eitherSide: '더 낮으면 {{below}} 유리\n더 높으면 {{above}} 유리',
-      noTie: '{{min}}~{{max}}% 사이에는 공동 1위가 되는 환산율이 없어요.',
+      noTie: '{{min}}~{{max}}% 안에서는 가장 유리한 제안이 바뀌지 않아요.',
     },
     readings: {
       tooFew: '남은 제안이 두 개보다 적어서 비교할 수 없어요.',

@@ -40,6 +40,7 @@ export const requestDetail = strings({
       bid: 'direct bid',
       aMonth: 'a month, in effect',
       estimateAMonth: 'a month, estimated',
+      depositAndRent: '{{deposit}} deposit, {{rent}} rent',
       inTotal: 'in total',
       twoYears: 'Really {{amount}} over 24 months',
       commission: '{{rate}}% commission',
@@ -86,6 +87,7 @@ export const requestDetail = strings({
       noContract: 'This is an introduction, not a contract.',
       confirm: 'Select and open deal room',
       dismiss: 'Keep comparing',
+      wait: 'Wait for more offers',
     },
   },
   ko: {
@@ -121,6 +123,7 @@ export const requestDetail = strings({
       bid: '직접 제안가',
       aMonth: '월 환산',
       estimateAMonth: '월 환산 예상가',
+      depositAndRent: '보증금 {{deposit}} / 월세 {{rent}}',
       inTotal: '총액',
       twoYears: '24개월 실제 비용 {{amount}}',
       commission: '중개보수 {{rate}}%',
@@ -166,6 +169,7 @@ export const requestDetail = strings({
       noContract: '서로를 소개하는 단계이고, 계약은 아니에요.',
       confirm: '선택하고 거래방 열기',
       dismiss: '더 비교하기',
+      wait: '제안 더 기다리기',
     },
   },
 });

@@ -6,15 +6,18 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DepositRate } from '../../components/compare/DepositRate';
-import { OfferFigures } from '../../components/compare/OfferFigures';
+import { Arithmetic } from '../../components/compare/OfferFigures';
+import { Reading } from '../../components/compare/Reading';
 import { ComparisonTable } from '../../components/compare/table/ComparisonTable';
-import { comparisonOf, differs } from '../../components/compare/wording/comparison';
-import { readingOf } from '../../components/compare/wording/reading';
+import {
+  comparisonOf,
+  differs,
+  type TappedAmount,
+} from '../../components/compare/wording/comparison';
 import { sharedSummary } from '../../components/compare/wording/sharedSummary';
 import { PushedHeader } from '../../components/ui/Headers';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
@@ -70,7 +73,7 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   const { t } = words;
   const navigation = useNavigation();
   const [differencesOnly, setDifferencesOnly] = useState(false);
-  const [explained, setExplained] = useState<Offer | null>(null);
+  const [explained, setExplained] = useState<TappedAmount | null>(null);
   // An id, so that the sheet follows the offer if it is withdrawn meanwhile.
   const [selectingId, setSelectingId] = useState<string | null>(null);
   const selecting = offers.find(({ id }) => id === selectingId);
@@ -99,7 +102,7 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
       {isApartment(request) && request.aptFields.method === 'monthly' && (
         <DepositRate request={request} offers={offers} ratePct={ratePct} onChange={onRateChange} />
       )}
-      <Reading runs={readingOf(request, offers, words, ratePct)} />
+      <Reading request={request} offers={offers} ratePct={ratePct} />
       <SwitchRow
         label={t('compare.differencesOnly')}
         isOn={differencesOnly}
@@ -128,13 +131,14 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
       {explained && (
         <Sheet
           title={t('compare.arithmetic')}
-          detail={words.alias(explained.alias)}
+          detail={words.alias(explained.offer.alias)}
           onClose={() => setExplained(null)}
         >
-          <OfferFigures
+          <Arithmetic
+            of={explained.name}
             request={request}
-            offererRole={explained.offererRole}
-            terms={explained}
+            offererRole={explained.offer.offererRole}
+            terms={explained.offer}
             viewer="owner"
             ratePct={ratePct}
           />
@@ -152,19 +156,6 @@ function Comparison({ request, offers, ratePct, onRateChange }: ComparisonProps)
   );
 }
 
-function Reading({ runs: [before, stressed, after] }: { runs: string[] }): ReactElement {
-  return (
-    <Notice icon="lightbulb-on-outline">
-      {before}
-      <Text step="small" color="heading" style={styles.stressed}>
-        {stressed}
-      </Text>
-      {after}
-    </Notice>
-  );
-}
-
 const styles = StyleSheet.create({
-  stressed: { fontWeight: '800' },
   footnote: { marginBottom: 20 },
 });

@@ -1,4 +1,5 @@
 import type { Instant } from '@naranhi/domain/common/time';
+import { COMPARED, isStanding } from '@naranhi/domain/comparing/ranking';
 import { bestFirst } from '@naranhi/domain/comparing/sorting';
 import type { Offer, ReceivedOffer } from '@naranhi/domain/offers/offer';
 import { statusAt } from '@naranhi/domain/requests/lifeCycle';
@@ -69,6 +70,7 @@ const SortedOffers = memo(function SortedOffers(props: SortedOffersProps): React
     [navigation],
   );
   const isOpen = statusAt(request, now) === 'open';
+  const canCompare = isOpen && offers.filter(isStanding).length >= COMPARED.min;
 
   function showArrivals(): void {
     sortBy(bestFirst(request, 'date'));
@@ -88,7 +90,7 @@ const SortedOffers = memo(function SortedOffers(props: SortedOffersProps): React
             offer={offer}
             now={now}
             isNew={newIds.has(offer.id)}
-            hasTick={isOpen}
+            hasTick={canCompare}
             onOpen={open}
           />
         )}
@@ -97,6 +99,7 @@ const SortedOffers = memo(function SortedOffers(props: SortedOffersProps): React
             request={request}
             now={now}
             hasOffers={rows.length > 0}
+            canCompare={canCompare}
             sort={sort}
             onSort={sortBy}
             onShowTerms={props.onShowTerms}

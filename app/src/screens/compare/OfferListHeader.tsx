@@ -20,15 +20,15 @@ interface OverviewProps {
 
 interface Props extends OverviewProps {
   hasOffers: boolean;
+  canCompare: boolean;
   sort: Sort;
   onSort(sort: Sort): void;
 }
 
-/** What stands above the offers. Memoised, since a tick changes none of it. */
-export const OfferListHeader = memo(function OfferListHeader(props: Props): ReactElement {
+/** What stands above the offers. */
+export function OfferListHeader(props: Props): ReactElement {
   const { request, now, sort } = props;
   const { t } = useWords();
-  const isOpen = statusAt(request, now) === 'open';
   return (
     <Stack gap={16}>
       <Overview request={request} now={now} onShowTerms={props.onShowTerms} />
@@ -38,16 +38,18 @@ export const OfferListHeader = memo(function OfferListHeader(props: Props): Reac
             <Text role="heading" step="section">
               {t('market.offers', { count: request.offerCount })}
             </Text>
-            {isOpen && <Text step="caption">{t('requestDetail.tickHint', COMPARED)}</Text>}
+            {props.canCompare && (
+              <Text step="caption">{t('requestDetail.tickHint', COMPARED)}</Text>
+            )}
           </Row>
           <SortChips request={request} sort={sort} onChange={props.onSort} />
         </Stack>
       )}
     </Stack>
   );
-});
+}
 
-/** The part that a sort does not change either. */
+/** Memoised, since a sort changes none of it. */
 const Overview = memo(function Overview(props: OverviewProps): ReactElement {
   const { request, now } = props;
   return (

@@ -82,7 +82,11 @@ export function SelectSheet({ request, offer, ratePct, onClose }: Props): ReactE
         {!isOnline && <Notice icon="cloud-off-outline">{t('common.offlineAction')}</Notice>}
         {isOnline && failure !== undefined && <Notice isFailure>{explain(failure)}</Notice>}
         <Button needsNetwork label={t('requestDetail.selecting.confirm')} onPress={select} />
-        <Button look="plain" label={t('requestDetail.selecting.dismiss')} onPress={onClose} />
+        <Button
+          look="plain"
+          label={t(`requestDetail.selecting.${othersCount > 0 ? 'dismiss' : 'wait'}`)}
+          onPress={onClose}
+        />
       </Stack>
     </Sheet>
   );

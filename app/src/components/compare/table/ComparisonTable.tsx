@@ -5,7 +5,7 @@ import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { colors } from '../../../theme/colors';
 import { GUTTER } from '../../../theme/shape';
-import type { ComparisonRow } from '../wording/comparison';
+import type { ComparisonRow, TappedAmount } from '../wording/comparison';
 import { ColumnHeads, SelectButtons } from './ColumnEnds';
 import { COLUMN_GAP, columnWidthFor, tableWidthFor } from './columns';
 import { TableRow } from './TableRow';
@@ -18,7 +18,7 @@ interface Props {
   above: ReactNode;
   below: ReactNode;
   onOpen(offer: Offer): void;
-  onExplain(offer: Offer): void;
+  onExplain(amount: TappedAmount): void;
   onSelect(offer: Offer): void;
 }
 

@@ -1,5 +1,5 @@
 import { isEstimate, isStanding } from '@naranhi/domain/comparing/ranking';
-import { MOVING_SERVICES, type Offer } from '@naranhi/domain/offers/offer';
+import { MOVING_SERVICES } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import type { Cell, ComparisonRow } from '../wording/comparison';
+import type { Cell, ComparisonRow, TappedAmount } from '../wording/comparison';
 
 /** A long message is read in full on its offer's own screen. */
 const MOST_LINES = 8;
@@ -20,7 +20,7 @@ interface Props {
   row: ComparisonRow;
   cell: Cell;
   width: number;
-  onExplain(offer: Offer): void;
+  onExplain(amount: TappedAmount): void;
 }
 
 export function TableCell({ request, row, cell, width, onExplain }: Props): ReactElement {
@@ -73,7 +73,7 @@ export function TableCell({ request, row, cell, width, onExplain }: Props): Reac
     <Touchable
       aria-label={spoken}
       accessibilityHint={words.t('compare.arithmetic')}
-      onPress={() => onExplain(offer)}
+      onPress={() => onExplain({ offer, name: row.name })}
       style={[styles.cell, { width }]}
     >
       {content}
@@ -95,8 +95,10 @@ function describeStanding(
   if (distanceKrw === null) return undefined;
   if (distanceKrw > 0) return `+${won(distanceKrw)}`;
   if (distanceKrw < 0) return won(distanceKrw);
-  if (fact?.best === 'lowest') return t('compare.lowest');
-  return t(isEstimate(request, offer) ? 'compare.highestEstimate' : 'compare.highestBid');
+  // An agent's commission is the lowest only among agents, since a direct bid has none.
+  const isAgents = isEstimate(request, offer);
+  if (fact?.best === 'lowest') return t(isAgents ? 'compare.lowestQuote' : 'compare.lowest');
+  return t(isAgents ? 'compare.highestEstimate' : 'compare.highestBid');
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import type { Offer } from '@naranhi/domain/offers/offer';
 import type { RequestTerms } from '@naranhi/domain/requests/request';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { colors } from '../../../theme/colors';
 import { GUTTER } from '../../../theme/shape';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import type { ComparisonRow } from '../wording/comparison';
+import type { ComparisonRow, TappedAmount } from '../wording/comparison';
 import { COLUMN_GAP } from './columns';
 import { CostBars, CostLegend, hasCostBars } from './CostBars';
 import { TableCell } from './TableCell';
@@ -19,7 +18,7 @@ interface Props {
   columnWidth: number;
   /** For what spans the screen, however far the table is scrolled sideways. */
   stayingPut: Animated.WithAnimatedValue<ViewStyle>;
-  onExplain(offer: Offer): void;
+  onExplain(amount: TappedAmount): void;
 }
 
 export const TableRow = memo(function TableRow(props: Props): ReactElement {

@@ -21,7 +21,11 @@ export function columnWidthFor(
   const amountWidths = rows
     .flatMap(({ cells }) => cells)
     .map(({ fact }) => (fact?.amountKrw === undefined ? 0 : widthOf(fact.text)));
-  const needed = Math.max(NARROWEST, ...amountWidths) * screen.fontScale;
+  // Text is shrunk before a column outgrows the screen, where its end could never be scrolled to.
+  const needed = Math.min(
+    Math.max(NARROWEST, ...amountWidths) * screen.fontScale,
+    screen.width - 2 * GUTTER,
+  );
 
   const shared = (screen.width - 2 * GUTTER + COLUMN_GAP) / columnCount - COLUMN_GAP;
   if (shared >= needed) return Math.floor(shared);

@@ -21,6 +21,11 @@ export interface Cell {
   distanceKrw: number | null;
 }
 
+export interface TappedAmount {
+  offer: Offer;
+  name: FactName;
+}
+
 /** A row for each term that any of the offers has. */
 export function comparisonOf(
   request: RequestTerms,

@@ -12,7 +12,6 @@ import {
 
 import type { Words } from '../../../i18n/words';
 import type { Tone } from '../../../theme/colors';
-import { describePrice } from '../../../utils/describeRequest';
 import { describeLimit } from './apartmentFacts';
 import { labelOf } from './fact';
 
@@ -50,7 +49,11 @@ function apartmentSummary(request: ApartmentTerms, offer: Offer, words: Words): 
     const qualifier = t(
       isEstimated ? 'requestDetail.card.estimateAMonth' : 'requestDetail.card.aMonth',
     );
-    return { qualifier, detail: describePrice(offer, words), tags };
+    const detail = t('requestDetail.card.depositAndRent', {
+      deposit: won(offer.priceKrw),
+      rent: won(offer.monthlyRentKrw ?? 0),
+    });
+    return { qualifier, detail, tags };
   }
   const { name, totalKrw } = decidingFigure(request, offer);
   const kind = t(isEstimated ? 'requestDetail.card.estimate' : 'requestDetail.card.bid');
