@@ -1,19 +1,20 @@
 import { groupDigits } from '@naranhi/domain/common/money';
 import type { Place } from '@naranhi/domain/places/gazetteer';
 import { searchPlaces } from '@naranhi/domain/places/search';
-import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { gazetteer } from '../../config/seoul';
 import { useWords, type Words } from '../../i18n/words';
 import { dotted } from '../../utils/dotted';
 import { Input } from '../form/Input';
 import { Button } from '../ui/Button';
-import type { IconName } from '../ui/Icon';
-import { MenuRow } from '../ui/MenuRow';
+import { IconDisc, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const ICONS: Record<Place['kind'], IconName> = {
   district: 'map-outline',
@@ -43,8 +44,7 @@ export function PlaceSearchSheet({ title, ...props }: Props): ReactElement {
 
 /** Holds what is typed, so that a keystroke does not redraw the sheet around it. */
 function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const [query, setQuery] = useState('');
   const [showsAll, setShowsAll] = useState(false);
   const found = useMemo(() => searchPlaces(gazetteer.places, query), [query]);
@@ -55,11 +55,15 @@ function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): Re
     setShowsAll(false);
   }
 
-  function closeAfter(choose: () => void): void {
-    choose();
-    Keyboard.dismiss();
-    onClose();
-  }
+  const closeAfter = useCallback(
+    (choose: () => void) => {
+      choose();
+      Keyboard.dismiss();
+      onClose();
+    },
+    [onClose],
+  );
+  const pick = useCallback((place: Place) => closeAfter(() => onPick(place)), [closeAfter, onPick]);
 
   return (
     <>
@@ -81,12 +85,7 @@ function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): Re
       ) : (
         <View>
           {shown.map((place, index) => (
-            <MenuRow
-              key={index}
-              icon={ICONS[place.kind]}
-              {...describePlace(place, words)}
-              onPress={() => closeAfter(() => onPick(place))}
-            />
+            <PlaceRow key={index} place={place} onPick={pick} />
           ))}
           {shown.length < found.length && (
             <Button
@@ -112,6 +111,23 @@ function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): Re
   );
 }
 
+/** Memoised, since the next letter often leaves the first places as they were. */
+const PlaceRow = memo(function PlaceRow({
+  place,
+  onPick,
+}: Pick<Props, 'onPick'> & { place: Place }): ReactElement {
+  const { label, detail } = describePlace(place, useWords());
+  return (
+    <Touchable onPress={() => onPick(place)} style={styles.row}>
+      <IconDisc name={ICONS[place.kind]} tone="plain" />
+      <Stack grow gap={0}>
+        <Text step="input">{label}</Text>
+        <Text step="caption">{detail}</Text>
+      </Stack>
+    </Touchable>
+  );
+});
+
 function describePlace(place: Place, words: Words): { label: string; detail: string } {
   const { t, language } = words;
   const { kind, name, nameEn, households } = place;
@@ -126,3 +142,7 @@ function describePlace(place: Place, words: Words): { label: string; detail: str
     detail: dotted(t(`places.kinds.${kind}`), kind !== 'district' && district),
   };
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 8 },
+});
