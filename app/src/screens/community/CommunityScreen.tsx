@@ -16,7 +16,6 @@ export function CommunityScreen(): ReactElement {
   const navigation = useNavigation();
   const [isSearching, setIsSearching] = useState(false);
   const [filters, setFilters] = useState<FeedFilters>({});
-  const posts = useFeed(filters);
 
   function endSearch(): void {
     setIsSearching(false);
@@ -44,13 +43,19 @@ export function CommunityScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <PostList
+      <Feed
         // A new search starts from the top.
         key={filters.search}
-        posts={posts}
-        list={Object.values(filters).some(Boolean) ? 'filtered' : 'feed'}
+        filters={filters}
         header={<FeedChips filters={filters} onChange={setFilters} />}
       />
     </Screen>
   );
+}
+
+/** Follows the posts by itself, so that a like redraws neither the header nor the chips. */
+function Feed({ filters, header }: { filters: FeedFilters; header: ReactElement }): ReactElement {
+  const posts = useFeed(filters);
+  const isFiltered = Object.values(filters).some(Boolean);
+  return <PostList posts={posts} list={isFiltered ? 'filtered' : 'feed'} header={header} />;
 }
