@@ -11,7 +11,7 @@ async function advance(phone, stage, fillIn = async () => {}) {
   await phone.tap(`Advance to ${stage}`);
   await fillIn();
   await phone.tap('Advance with items open');
-  await phone.doesNotSee('Actual date');
+  await phone.doesNotSee('Note for both parties');
 }
 
 test('staff advance a handed-over deal to contract, and the client’s open tracker shows it with its date', async ({
@@ -52,7 +52,7 @@ test('a sale goes to done at its signed price, and completes the deal', async ({
 
   const clientPhone = await openPhone(client);
   await clientPhone.tap(/Brokerage tracker/);
-  await clientPhone.sees('The deal was completed on');
+  await clientPhone.sees('The deal is completed');
   await clientPhone.sees('₩3,960,000');
 });
 
@@ -77,5 +77,5 @@ test('a jeonse goes through move-in to done, and its tenant always sees what is 
 
   await advance(staffPhone, 'Move-in');
   await advance(staffPhone, 'Done');
-  await tenantPhone.sees('All done');
+  await tenantPhone.sees('The deal is completed');
 });

@@ -117,7 +117,7 @@ tour('working the queue', async ({ market, open, t, shoot }) => {
   await phone.pickDate(t('brokerage.visits.date'), inDays(2));
   await phone.tap(t('brokerage.visits.confirm'));
   await shoot(phone, 'casework-visit-refused');
-  await phone.pick(t('brokerage.visits.time'), '14:00');
+  await phone.control('combobox', t('brokerage.visits.time')).selectOption('14:00');
   await phone.tap(t('brokerage.visits.confirm'));
   await phone.doesNotSee(t('brokerage.visits.detail'));
   await shoot(phone, 'casework-tracker');

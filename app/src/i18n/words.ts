@@ -41,10 +41,11 @@ function followLanguage(onChange: () => void): () => void {
 
 function wordsIn(language: Language): Words {
   const t = i18next.getFixedT(language);
+  const dates = dateWords(t, language);
   return {
     language,
     t,
-    ...dateWords(t, language),
+    ...dates,
     won: (amount) => formatWon(amount, language).replaceAll(' ', NO_BREAK_SPACE),
     alias(alias) {
       const { word, number } = readAlias(alias);
@@ -53,8 +54,10 @@ function wordsIn(language: Language): Words {
     district: (district) => (language === 'ko' ? district : DISTRICT_NAMES[district]),
     explain(failure) {
       if (failure instanceof Unreachable) return t(`common.unreachable.${failure.why}`);
-      if (isReason(failure)) return t(`refusals.${failure.code}`, { replace: failure.values });
-      return t('common.unexpected');
+      if (!isReason(failure)) return t('common.unexpected');
+      const { code, values } = failure;
+      const earliest = values?.earliest && dates.longDay(String(values.earliest));
+      return t(`refusals.${code}`, { replace: { ...values, earliest } });
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Task } from '@naranhi/domain/brokerage/agenda';
-import type { CaseSummary, Thread } from '@naranhi/domain/brokerage/case';
+import type { BrokerageCase, CaseSummary, Thread } from '@naranhi/domain/brokerage/case';
+import type { Doer } from '@naranhi/domain/brokerage/checklist';
 import { type CaseAction, isStaffSeat } from '@naranhi/domain/brokerage/lifeCycle';
 import { shownStage, stepAfter, stepBefore } from '@naranhi/domain/brokerage/stages';
 import { type Instant, seoulDay } from '@naranhi/domain/common/time';
@@ -32,6 +33,11 @@ export function describeVisit(at: Instant, { weekday, time }: Words): string {
 export function describeDue({ at, dueOn }: Task, words: Words): string | null {
   if (at) return describeVisit(at, words);
   return dueOn && words.t('brokerage.due.by', { date: words.day(dueOn) });
+}
+
+/** The staff's tasks are the assignee's own. */
+export function doerFor({ seat, myPart }: BrokerageCase, doer: Doer): Doer | 'you' {
+  return doer === (seat === 'assignee' ? 'staff' : myPart) ? 'you' : doer;
 }
 
 /** A move's label names the stage that it leads to. */

@@ -1,12 +1,5 @@
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
-import {
-  caseAt,
-  jeonse,
-  move,
-  readCase,
-  sale,
-  saleByAgent,
-} from '@naranhi/domain/test/brokerageSteps';
+import { caseAt, jeonse, readCase, sale, saleByAgent } from '@naranhi/domain/test/brokerageSteps';
 import { activeDeal } from '@naranhi/domain/test/steps';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -23,13 +16,6 @@ async function openQuote(kind) {
 async function openTracker(party) {
   await openApp(party);
   await tap(/Brokerage tracker/);
-  await screen.findByText('History');
-}
-
-async function openOwnCase(staff) {
-  await openApp(staff);
-  await tap('Mine', 'radio');
-  await tap(/Yours/);
   await screen.findByText('History');
 }
 
@@ -89,52 +75,5 @@ describe('a party', () => {
     await tap(/^Notifications/);
 
     expect(await screen.findByText(/^잠실엘스 reached Move-in on/)).toBeVisible();
-  });
-});
-
-describe('the assignee', () => {
-  test('ticks an item, and the next one comes up', async () => {
-    await openOwnCase((await caseAt(market, 'visit')).staff);
-
-    await tap(/^Viewing/, 'checkbox');
-
-    expect(await screen.findByText('Staff check the registry')).toBeVisible();
-  });
-
-  test('sees the open items before advancing', async () => {
-    await openOwnCase((await caseAt(market, 'contract')).staff);
-
-    await tap('Advance to Registration');
-
-    expect(
-      await screen.findByText(
-        'Still open: Registry checked again, Down payment, Transaction report.',
-      ),
-    ).toBeOnTheScreen();
-  });
-
-  test('does not advance a case that moved while the sheet was open', async () => {
-    const { id, staff } = await caseAt(market, 'visit');
-    await openOwnCase(staff);
-    await tap('Advance to Contract');
-    await move(staff, id, 'visit', 'contract');
-    await screen.findByText('Contract signed', { includeHiddenElements: true });
-
-    await tap('Advance with items open');
-
-    expect(
-      await screen.findByText('This case has already moved to another stage.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('writes a note for staff only', async () => {
-    await openOwnCase((await caseAt(market, 'visit')).staff);
-
-    await tap('Write a note');
-    await type('Note', 'Check the lien');
-    await tap('Internal', 'switch');
-    await tap('Save for staff only');
-
-    expect(await screen.findByText('Internal note')).toBeVisible();
   });
 });

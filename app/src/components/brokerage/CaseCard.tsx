@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
 import { describeDue, describeHomeName, describeTransaction } from '../../utils/describeCase';
+import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -113,11 +114,7 @@ function NextLine({ summary, now }: Pick<Props, 'summary' | 'now'>): ReactElemen
       </Row>
     );
   }
-  return (
-    <Text>
-      {name} {describeDue(task, words)}
-    </Text>
-  );
+  return <Text>{dotted(name, describeDue(task, words))}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -63,8 +63,8 @@ export function CaseHero({ brokerageCase }: { brokerageCase: BrokerageCase }): R
 
 const styles = StyleSheet.create({
   hero: { padding: 16 },
-  home: { flexGrow: 1, flexBasis: '50%' },
-  fee: { gap: 4, marginLeft: 'auto', alignItems: 'flex-end' },
+  home: { flexShrink: 1 },
+  fee: { gap: 4, alignItems: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,6 @@ import { Stack } from '../ui/Stack';
 const ROWS: { action: SheetAction; icon: IconName }[] = [
   { action: 'arrangeVisit', icon: 'calendar-clock' },
   { action: 'plan', icon: 'calendar-edit' },
-  { action: 'note', icon: 'note-edit-outline' },
   { action: 'advance', icon: 'arrow-right' },
   { action: 'stepBack', icon: 'undo' },
   { action: 'release', icon: 'account-minus-outline' },

@@ -1,6 +1,5 @@
 import type { TickInput } from '@naranhi/domain/brokerage/api';
-import type { ChecklistEntry } from '@naranhi/domain/brokerage/checklist';
-import type { Part } from '@naranhi/domain/brokerage/progress';
+import type { ChecklistEntry, Doer } from '@naranhi/domain/brokerage/checklist';
 import type { Day } from '@naranhi/domain/common/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,24 +14,24 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   entry: ChecklistEntry;
-  myPart: Part | null;
+  doer: Doer | 'you';
   today: Day;
   /** Left out for those who only read the list. */
   onTick?(input: TickInput): Promise<unknown>;
 }
 
-export function ChecklistRow({ entry, myPart, today, onTick }: Props): ReactElement {
+export function ChecklistRow({ entry, doer, today, onTick }: Props): ReactElement {
   const { t, day } = useWords();
   const { item, isTicked } = entry;
   const { isBusy, press } = useBusyPress(() => onTick?.({ item, isTicked: !isTicked }));
   const name = t(`brokerage.tasks.${item}.name`);
-  const doer = t(`brokerage.parts.${entry.doer === myPart ? 'you' : entry.doer}`);
+  const who = t(`brokerage.parts.${doer}`);
   const dueOn = isTicked ? null : entry.dueOn;
   const deadline = dueOn && t('brokerage.due.by', { date: day(dueOn) });
 
   const spoken = {
     role: 'checkbox',
-    'aria-label': dotted(name, doer, deadline),
+    'aria-label': dotted(name, who, deadline),
     'aria-checked': isTicked,
   } as const;
   const row = (
@@ -46,7 +45,7 @@ export function ChecklistRow({ entry, myPart, today, onTick }: Props): ReactElem
           </Text>
         )}
       </Stack>
-      <Text step={entry.doer === myPart ? 'badge' : 'caption'}>{doer}</Text>
+      <Text step={doer === 'you' ? 'badge' : 'caption'}>{who}</Text>
     </Row>
   );
 

@@ -60,11 +60,13 @@ function Entry({
   isLast,
 }: Props & { entry: HistoryEntry; isLast: boolean }): ReactElement {
   const words = useWords();
-  const { transaction, threads, myPart } = brokerageCase;
+  const { transaction, threads, myPart, seat, staffAlias } = brokerageCase;
   const { icon, tone, title, detail } = describeEntry(entry, transaction.method, words);
   const date = entry.event.kind === 'reached' ? entry.event.date : seoulDay(entry.createdAt);
-  const isMine = threads.some(({ alias, part }) => part === myPart && alias === entry.byAlias);
-  const by = isMine ? words.t('brokerage.parts.you') : words.alias(entry.byAlias);
+  const myAlias =
+    seat === 'assignee' ? staffAlias : threads.find(({ part }) => part === myPart)?.alias;
+  const by =
+    entry.byAlias === myAlias ? words.t('brokerage.parts.you') : words.alias(entry.byAlias);
 
   return (
     <Row accessible gap={12} align="stretch">

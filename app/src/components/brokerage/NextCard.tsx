@@ -1,17 +1,23 @@
 import { nextTask, type Task } from '@naranhi/domain/brokerage/agenda';
 import type { TickInput } from '@naranhi/domain/brokerage/api';
 import type { BrokerageCase } from '@naranhi/domain/brokerage/case';
-import { type ChecklistEntry, checklistOf, itemsInHand } from '@naranhi/domain/brokerage/checklist';
-import type { Part } from '@naranhi/domain/brokerage/progress';
+import {
+  type ChecklistEntry,
+  checklistOf,
+  type Doer,
+  itemsInHand,
+} from '@naranhi/domain/brokerage/checklist';
+import { refusalTo } from '@naranhi/domain/brokerage/lifeCycle';
 import { shownStage, STEPS } from '@naranhi/domain/brokerage/stages';
 import { type Day, daysBetween } from '@naranhi/domain/common/time';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
-import { describeDue } from '../../utils/describeCase';
+import { describeDue, doerFor } from '../../utils/describeCase';
 import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LinkLabel } from '../ui/LinkLabel';
 import { Sheet } from '../ui/Sheet';
@@ -24,22 +30,41 @@ interface Props {
   brokerageCase: BrokerageCase;
   today: Day;
   onTick?(input: TickInput): Promise<unknown>;
+  onScheduleVisit(): void;
 }
 
 /** What comes next, who does it and by when, above the present stage's checklist. */
-export function NextCard({ brokerageCase, today, onTick }: Props): ReactElement {
+export function NextCard({ brokerageCase, today, onTick, onScheduleVisit }: Props): ReactElement {
   const { t } = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const { myPart, transaction } = brokerageCase;
+  const { transaction } = brokerageCase;
   const task = nextTask(brokerageCase);
   const rowFor = (entry: ChecklistEntry): ReactElement => (
-    <ChecklistRow key={entry.item} entry={entry} myPart={myPart} today={today} onTick={onTick} />
+    <ChecklistRow
+      key={entry.item}
+      entry={entry}
+      doer={doerFor(brokerageCase, entry.doer)}
+      today={today}
+      onTick={onTick}
+    />
   );
 
   return (
     <Card style={styles.card}>
       {task ? (
-        <NextTask task={task} myPart={myPart} today={today} />
+        <>
+          <NextTask task={task} doer={doerFor(brokerageCase, task.doer)} today={today} />
+          {task.name === 'viewing' && !refusalTo('arrangeVisit', brokerageCase) && (
+            <Button
+              look="outlined"
+              size="small"
+              icon="calendar-plus"
+              label={t('brokerage.actions.arrangeVisit')}
+              onPress={onScheduleVisit}
+            />
+          )}
+          <Divider />
+        </>
       ) : (
         <Text step="capitals" color="control">
           {t('brokerage.lastChecks')}
@@ -72,15 +97,14 @@ export function NextCard({ brokerageCase, today, onTick }: Props): ReactElement 
 
 function NextTask({
   task,
-  myPart,
+  doer,
   today,
 }: {
   task: Task;
-  myPart: Part | null;
+  doer: Doer | 'you';
   today: Day;
 }): ReactElement {
   const { t } = useWords();
-  const doer = task.doer === myPart ? 'you' : task.doer;
   return (
     <>
       <Row spread wrap>
@@ -92,7 +116,6 @@ function NextTask({
       <Text step="cardTitle" aria-live="polite">
         {t(`brokerage.sentences.${doer}`, { todo: t(`brokerage.tasks.${task.name}.todo`) })}
       </Text>
-      <Divider />
     </>
   );
 }

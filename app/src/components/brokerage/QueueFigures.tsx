@@ -19,6 +19,7 @@ const TONES: Record<Step, Tone> = {
   registration: 'waiting',
   done: 'success',
 };
+
 interface Props {
   /** Until they have loaded the figures are dashes, so that the list below does not jump. */
   counts: QueueCounts | undefined;
@@ -36,6 +37,7 @@ export function QueueFigures({ counts, choice, onChoose }: Props): ReactElement 
           label={t('brokerage.queue.filters.unclaimed')}
           figure={figureOf(counts?.unclaimed)}
           needsAttention={Boolean(counts?.unclaimed)}
+          onPress={() => onChoose({ filter: 'unclaimed' })}
         />
         <FigureTile
           label={t('brokerage.queue.dueThisWeek')}

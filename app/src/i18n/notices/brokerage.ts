@@ -61,7 +61,7 @@ export const brokerage: NoticeTexts<typeof BROKERAGE_NOTICES> = {
       title: '나란히 중개로 넘어갔어요',
       body: '고객 요청으로 {{subject}} 거래는 나란히가 대신 중개해요.',
     },
-    case_waiting: { title: '담당자를 기다리는 중개 건', body: '{{subject}} 건에 담당자가 없어요.' },
+    case_waiting: { title: '담당자가 필요해요', body: '{{subject}} 건에 담당자가 없어요.' },
     case_assigned: { title: '담당자가 정해졌어요', body: '{{subject}}: {{alias}} 님이 맡았어요.' },
     case_taken_over: {
       title: '담당자가 바뀌었어요',
@@ -69,7 +69,7 @@ export const brokerage: NoticeTexts<typeof BROKERAGE_NOTICES> = {
     },
     case_advanced: {
       title: '다음 단계로 넘어갔어요',
-      body: `{{subject}}: {{date}}, ${STAGE} 단계가 됐어요.`,
+      body: `{{subject}} 거래가 {{date}}에 ${STAGE} 단계로 넘어갔어요.`,
     },
     case_stepped_back: {
       title: '이전 단계로 돌아갔어요',

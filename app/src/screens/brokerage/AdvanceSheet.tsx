@@ -1,8 +1,10 @@
 import { itemsInHand } from '@naranhi/domain/brokerage/checklist';
 import { factsOf, moveInput, refusalOfMove } from '@naranhi/domain/brokerage/moves';
+import { type Quote, quoteFor } from '@naranhi/domain/brokerage/quote';
 import { shownStage, stepAfter } from '@naranhi/domain/brokerage/stages';
 import { seoulDay } from '@naranhi/domain/common/time';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { DateField } from '../../components/form/DateField';
 import { MoneyField } from '../../components/form/MoneyField';
@@ -19,7 +21,11 @@ import { orAbsent, typedWon, wonFrom } from '../../utils/typed';
 import type { CaseSheetProps } from './sheetProps';
 
 /** Moves a case one stage forward, with its date and facts. Open items are named, and do not block. */
-export function AdvanceSheet({ summary, onClose }: CaseSheetProps): ReactElement {
+export function AdvanceSheet({
+  summary,
+  quote,
+  onClose,
+}: CaseSheetProps & { quote?: Quote }): ReactElement {
   const words = useWords();
   const { t } = words;
   const today = seoulDay(useNow());
@@ -56,6 +62,19 @@ export function AdvanceSheet({ summary, onClose }: CaseSheetProps): ReactElement
     send: (move) => moveCase(id, move).then(onClose),
   });
 
+  const typed = useWatch({ control: form.control, name: ['signedPriceKrw', 'signedRentKrw'] });
+
+  function describeFee(): string {
+    const [signedPriceKrw, signedRentKrw] = typed.map(wonFrom);
+    const isValid = moveInput.safeParse({ from, to, signedPriceKrw, signedRentKrw }).success;
+    const lacksRent = asks.signedRentKrw && !signedRentKrw;
+    if (!quote || !isValid || !signedPriceKrw || lacksRent)
+      return t('brokerage.advancing.fixesFee');
+    const signed = { ...transaction, priceKrw: signedPriceKrw, monthlyRentKrw: signedRentKrw };
+    const amount = words.won(quoteFor(signed, quote.sharePct).totalKrw);
+    return t('brokerage.advancing.fixesFeeAt', { amount });
+  }
+
   return (
     <Sheet
       title={describeAction('advance', summary, words)}
@@ -65,7 +84,9 @@ export function AdvanceSheet({ summary, onClose }: CaseSheetProps): ReactElement
       <DateField
         form={form}
         name="date"
-        label={t('brokerage.advancing.date')}
+        label={t(
+          to === 'contract' || to === 'done' ? `brokerage.plans.${to}` : 'brokerage.advancing.date',
+        )}
         earliest={stageDates[from]}
         latest={today}
       />
@@ -74,7 +95,7 @@ export function AdvanceSheet({ summary, onClose }: CaseSheetProps): ReactElement
           form={form}
           name="signedPriceKrw"
           label={t(`brokerage.advancing.${transaction.method === 'sale' ? 'price' : 'deposit'}`)}
-          help={t('brokerage.advancing.fixesFee')}
+          help={describeFee()}
         />
       )}
       {asks.signedRentKrw && (

@@ -12,6 +12,10 @@ import { useCaseCounts, useCaseQueue, useClaimCase } from '../../hooks/useBroker
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 
+const CHIPS = ['live', ...QUEUE_FILTERS, 'cancelled'] as const;
+/** A chip, or one of the stages' discs. */
+type View = (typeof CHIPS)[number] | 'stage';
+
 export function BrokerageQueue(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
@@ -20,7 +24,7 @@ export function BrokerageQueue(): ReactElement {
   const cases = useCaseQueue(choice);
   const counts = useCaseCounts();
   const claimCase = useClaimCase();
-  const view = choice.stage ? 'stage' : (choice.filter ?? 'live');
+  const view = viewOf(choice);
 
   const refetch: typeof cases.refetch = () => {
     void counts.refetch();
@@ -39,17 +43,15 @@ export function BrokerageQueue(): ReactElement {
       header={
         <Stack>
           <QueueFigures counts={counts.data} choice={choice} onChoose={setChoice} />
-          <Chips<typeof view>
+          <Chips<View>
             scrolls
             label={t('brokerage.queue.show')}
-            choices={(['live', ...QUEUE_FILTERS] as const).map((value) => ({
+            choices={CHIPS.map((value) => ({
               value,
               label: t(`brokerage.queue.filters.${value}`),
             }))}
             value={view}
-            onChange={(chosen) =>
-              setChoice({ filter: QUEUE_FILTERS.find((filter) => filter === chosen) })
-            }
+            onChange={(chosen) => setChoice(choiceOf(chosen))}
           />
         </Stack>
       }
@@ -70,4 +72,14 @@ export function BrokerageQueue(): ReactElement {
       }
     />
   );
+}
+
+function viewOf({ stage, filter }: QueueChoice): View {
+  if (stage) return stage === 'cancelled' ? stage : 'stage';
+  return filter ?? 'live';
+}
+
+function choiceOf(view: View): QueueChoice {
+  if (view === 'cancelled') return { stage: view };
+  return { filter: QUEUE_FILTERS.find((filter) => filter === view) };
 }

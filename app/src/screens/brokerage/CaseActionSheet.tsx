@@ -1,3 +1,4 @@
+import type { BrokerageCase } from '@naranhi/domain/brokerage/case';
 import { isSigned } from '@naranhi/domain/brokerage/progress';
 import { stepBefore } from '@naranhi/domain/brokerage/stages';
 import { type ReactElement, useState } from 'react';
@@ -10,11 +11,16 @@ import { describeAction, type SheetAction } from '../../utils/describeCase';
 import { AdvanceSheet } from './AdvanceSheet';
 import { NoteSheet } from './NoteSheet';
 import { PlanSheet } from './PlanSheet';
-import type { CaseSheetProps } from './sheetProps';
 import { VisitSheet } from './VisitSheet';
 
+interface Props {
+  action: SheetAction;
+  brokerageCase: BrokerageCase;
+  onClose(): void;
+}
+
 /** Asks for whatever an action needs, and carries it out. */
-export function CaseActionSheet(props: CaseSheetProps & { action: SheetAction }): ReactElement {
+export function CaseActionSheet(props: Props): ReactElement {
   const { action, onClose } = props;
   const words = useWords();
   const { t } = words;
@@ -22,7 +28,7 @@ export function CaseActionSheet(props: CaseSheetProps & { action: SheetAction })
   const releaseCase = useReleaseCase();
   const takeOverCase = useTakeOverCase();
   // The case as it was on opening. If it moves meanwhile, a move is refused instead of made twice.
-  const [summary] = useState(props.summary);
+  const [summary] = useState(props.brokerageCase);
   const { id, stage: from } = summary;
 
   const label = describeAction(action, summary, words);
@@ -31,7 +37,7 @@ export function CaseActionSheet(props: CaseSheetProps & { action: SheetAction })
 
   switch (action) {
     case 'advance':
-      return <AdvanceSheet summary={summary} onClose={onClose} />;
+      return <AdvanceSheet summary={summary} quote={summary.quote} onClose={onClose} />;
     case 'arrangeVisit':
       return <VisitSheet summary={summary} onClose={onClose} />;
     case 'plan':
@@ -50,10 +56,13 @@ export function CaseActionSheet(props: CaseSheetProps & { action: SheetAction })
     case 'release':
       return (
         <ConfirmDialog
-          {...frame}
           icon="account-minus-outline"
-          detail={t('brokerage.asking.release')}
+          title={t('brokerage.releasing.title')}
+          detail={t('brokerage.releasing.detail')}
+          confirmLabel={t('brokerage.releasing.confirm')}
+          dismissLabel={t('brokerage.keep')}
           onConfirm={() => releaseCase(id)}
+          onClose={onClose}
         />
       );
     case 'stepBack':

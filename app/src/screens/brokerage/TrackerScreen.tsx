@@ -90,7 +90,7 @@ export function TrackerScreen({ navigation, route }: ScreenProps<'Tracker'>): Re
             {sheet && (
               <CaseActionSheet
                 action={sheet}
-                summary={brokerageCase}
+                brokerageCase={brokerageCase}
                 onClose={() => setSheet(null)}
               />
             )}
@@ -120,9 +120,10 @@ function CaseParts({ brokerageCase, onScheduleVisit }: CasePartsProps): ReactEle
           brokerageCase={brokerageCase}
           today={today}
           onTick={mayTick ? (input) => tickItem(brokerageCase.id, input) : undefined}
+          onScheduleVisit={onScheduleVisit}
         />
       )}
-      <Visits summary={brokerageCase} today={today} onSchedule={onScheduleVisit} />
+      <Visits summary={brokerageCase} today={today} />
       <Conversations brokerageCase={brokerageCase} />
       <History brokerageCase={brokerageCase} />
     </>

@@ -1,5 +1,5 @@
 import { visitInput } from '@naranhi/domain/brokerage/visits';
-import { seoulDay } from '@naranhi/domain/common/time';
+import { seoulDay, seoulMoment } from '@naranhi/domain/common/time';
 import type { ReactElement } from 'react';
 
 import { DateField } from '../../components/form/DateField';
@@ -17,7 +17,8 @@ const HOURS = ['08', '09', '10', '11', '12', '13', '14', '15', '16', '17', '18',
 const TIMES = HOURS.flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
 
 export function VisitSheet({ summary, onClose }: CaseSheetProps): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const today = seoulDay(useNow());
   const scheduleVisit = useScheduleVisit();
   const form = useEntryForm({
@@ -39,7 +40,10 @@ export function VisitSheet({ summary, onClose }: CaseSheetProps): ReactElement {
         form={form}
         name="time"
         label={t('brokerage.visits.time')}
-        choices={TIMES.map((time) => ({ value: time, label: time }))}
+        choices={TIMES.map((time) => ({
+          value: time,
+          label: words.time(seoulMoment(today, time)),
+        }))}
       />
       <SubmitButton form={form} label={t('brokerage.visits.confirm')} />
     </Sheet>

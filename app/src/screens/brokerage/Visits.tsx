@@ -18,18 +18,16 @@ import { describeVisit } from '../../utils/describeCase';
 interface Props {
   summary: CaseSummary;
   today: Day;
-  onSchedule(): void;
 }
 
 /** The scheduled visits. Their assignee records here that one was held, or calls it off. */
-export function Visits({ summary, today, onSchedule }: Props): ReactElement | null {
+export function Visits({ summary, today }: Props): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const settleVisit = useSettleVisit();
   const [toCallOff, setToCallOff] = useState<Instant | null>(null);
   const mayArrange = !refusalTo('arrangeVisit', summary);
-  const invitesScheduling = mayArrange && summary.stage === 'visit';
-  if (summary.visits.length === 0 && !invitesScheduling) return null;
+  if (summary.visits.length === 0) return null;
 
   return (
     <Card>
@@ -65,15 +63,6 @@ export function Visits({ summary, today, onSchedule }: Props): ReactElement | nu
             </Row>
           );
         })}
-        {invitesScheduling && (
-          <Button
-            look="outlined"
-            size="small"
-            icon="plus"
-            label={t('brokerage.actions.arrangeVisit')}
-            onPress={onSchedule}
-          />
-        )}
       </Stack>
       {toCallOff !== null && (
         <ConfirmDialog

@@ -4,7 +4,7 @@ export const tracker = strings({
   en: {
     tracker: 'Brokerage tracker',
     unnamedHome: 'Apartment',
-    estimatedFee: 'with VAT, estimated',
+    estimatedFee: 'fee with VAT, estimated',
     fixedFee: 'fee with VAT, fixed',
     next: 'Next',
     lastChecks: 'Last checks',
@@ -35,7 +35,7 @@ export const tracker = strings({
         title: 'Naranhi has taken your place',
         detail: 'Your client handed this deal over. It will not count in your record.',
       },
-      done: { title: 'All done', detail: 'The deal was completed on {{date}}.' },
+      done: { title: 'The deal is completed', detail: 'The case ended on {{date}}.' },
       cancelledFree: {
         title: 'Cancelled before the contract',
         detail: 'The case ended on {{date}}. No fee is due.',
@@ -101,7 +101,7 @@ export const tracker = strings({
       done: '완료',
       cancelled: '취소됨',
     },
-    steps: { finished: '끝남', current: '현재 단계', planned: '{{date}} 예정' },
+    steps: { finished: '마친 단계', current: '현재 단계', planned: '{{date}} 예정' },
     plans: { contract: '계약일', registration: '잔금일', move_in: '입주일', done: '완료일' },
     states: {
       waiting: {
@@ -112,10 +112,10 @@ export const tracker = strings({
         title: '나란히가 대신 중개해요',
         detail: '고객이 이 거래를 나란히에 맡겼어요. 내 거래 실적에는 들어가지 않아요.',
       },
-      done: { title: '모두 끝났어요', detail: '{{date}}에 거래가 완료됐어요.' },
+      done: { title: '거래가 완료됐어요', detail: '{{date}}에 중개를 마쳤어요.' },
       cancelledFree: {
         title: '계약 전에 취소됐어요',
-        detail: '{{date}}에 중개가 끝났어요. 낼 보수는 없어요.',
+        detail: '{{date}}에 중개가 끝났어요. 중개보수는 없어요.',
       },
       cancelledSigned: {
         title: '계약 후에 취소됐어요',
@@ -156,7 +156,7 @@ export const tracker = strings({
       writeToStaff: '담당자에게 메시지 보내기',
       writeToParty: '{{alias}} 님에게 보내기',
       introForParty:
-        '{{home}} 중개에 관한 대화예요. 나와 나란히 담당자만 볼 수 있고, 담당자에게는 별칭만 보여요.',
+        '{{home}} 중개에 관한 대화예요. 거래 상대방은 볼 수 없고, 담당자에게는 내 별칭만 보여요.',
       introForStaff: '{{home}} 중개에 관한 대화예요. 거래 상대방은 볼 수 없어요.',
     },
   },
