@@ -13,6 +13,8 @@ interface Props<Values extends FieldValues> extends Pick<ButtonProps, 'label' | 
   form: EntryForm<Values>;
   /** A rule that forbids sending, whatever is typed. */
   blockedBy?: Refusal | null;
+  /** For a form that has something to ask before it is sent. */
+  onPress?(): unknown;
 }
 
 /** Sends a form, under a notice of why it cannot be sent or was not. */
@@ -41,7 +43,7 @@ export function SubmitButton<Values extends FieldValues>(props: Props<Values>): 
         label={isWorthRetrying(form.failure) ? t('common.retry') : props.label}
         disabled={Boolean(blockedBy)}
         isBusy={isSubmitting}
-        onPress={form.submit}
+        onPress={props.onPress ?? form.submit}
       />
     </>
   );

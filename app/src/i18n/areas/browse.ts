@@ -48,7 +48,7 @@ export const browse = strings({
     views: { list: '목록', map: '지도' },
     found_other: '모집 중인 요청 {{count}}개 · 최신순',
     foundMore: '모집 중인 요청 {{count}}개 이상 · 최신순',
-    offered: '제안함',
+    offered: '제안 보냄',
     none: '지금은 모집 중인 요청이 없어요',
     noneDetail: '제안할 수 있는 요청이 올라오면 여기에 보여요.',
     checkAgain: '다시 확인',

@@ -8,6 +8,12 @@ export const offers = strings({
     edited: 'The request has changed',
     editedDetail: 'These are its new terms. Everything that you typed is kept.',
     backToOffer: 'Back to my offer',
+    slip: {
+      title: 'Is {{amount}} right?',
+      detail: 'That is an unusual amount for this request. Check its unit and its zeros.',
+      confirm: 'Yes, send it',
+      dismiss: 'Correct it',
+    },
 
     terms: 'Your terms',
     prices: {
@@ -110,6 +116,12 @@ export const offers = strings({
     edited: '요청 내용이 바뀌었어요',
     editedDetail: '바뀐 조건을 확인해 주세요. 작성한 내용은 그대로 있어요.',
     backToOffer: '이어서 작성하기',
+    slip: {
+      title: '{{amount}}이 맞나요?',
+      detail: '보통 금액과 차이가 커요. 단위(억, 만)와 자릿수를 확인해 주세요.',
+      confirm: '이대로 보내기',
+      dismiss: '금액 고치기',
+    },
 
     terms: '제안 조건',
     prices: {
@@ -126,7 +138,7 @@ export const offers = strings({
       phone: '할인을 모두 적용한 금액이에요. 0원도 가능해요.',
       internet: '처음 한 번만 내는 금액이에요. 0원도 가능해요.',
       moving: '아래에서 고른 항목을 모두 포함한 금액이에요.',
-      estimate: '받을 수 있다고 보는 금액이에요. 집주인에게는 예상가로 보여요.',
+      estimate: '거래될 것으로 보는 금액이에요. 집주인에게는 예상가로 보여요.',
     },
     monthlyRent: '월세',
     commission: '중개보수 요율',
@@ -195,7 +207,7 @@ export const offers = strings({
     noneWith: {
       sent: '대기 중인 제안이 없어요',
       selected: '아직 선택된 제안이 없어요',
-      declined: '미선택된 제안이 없어요',
+      declined: '미선택 제안이 없어요',
       withdrawn: '철회한 제안이 없어요',
     },
     showAll: '모든 제안 보기',

@@ -1,25 +1,29 @@
 import type { Actor } from '@naranhi/domain/accounts/account';
-import type { MarketRole } from '@naranhi/domain/accounts/roles';
+import { isProfessional, type MarketRole } from '@naranhi/domain/accounts/roles';
 import { refusalToOffer } from '@naranhi/domain/offers/eligibility';
 import { offerInput, type OfferTerms } from '@naranhi/domain/offers/offer';
+import { likelySlip } from '@naranhi/domain/offers/slips';
 import { refusalOfTerms } from '@naranhi/domain/offers/terms';
 import type { ListedRequest } from '@naranhi/domain/requests/request';
 import type { Settings } from '@naranhi/domain/settings/settings';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
+import { DraftBar } from '../../components/form/DraftBar';
 import { Form } from '../../components/form/Form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { FiguresPreview } from '../../components/offers/FiguresPreview';
 import { OfferSections } from '../../components/offers/OfferSections';
-import { inputOf, valuesOf } from '../../components/offers/offerValues';
+import { inputOf, type OfferValues, valuesOf } from '../../components/offers/offerValues';
 import { RequestBar } from '../../components/offers/RequestBar';
 import { Button } from '../../components/ui/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useNow } from '../../hooks/useNow';
 import { useSendOffer } from '../../hooks/useOffers';
 import { useWords } from '../../i18n/words';
+import { ApplyButton } from '../verification/ApplyButton';
 
 interface Props {
   sender: Actor & { role: MarketRole };
@@ -29,11 +33,11 @@ interface Props {
 }
 
 export function OfferForm({ sender, request, settings, startingTerms }: Props): ReactElement {
-  const { t } = useWords();
-  const navigation = useNavigation();
+  const { t, won } = useWords();
   const leave = useLeaveScreen();
   const now = useNow();
   const sendOffer = useSendOffer();
+  const [slipKrw, setSlipKrw] = useState<number>();
   const context = { role: sender.role, request, settings, now };
   const blockedBy = refusalToOffer(sender, request, now);
   const { myOffer } = request;
@@ -55,6 +59,12 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
     leave(StackActions.popTo('OfferDetail', { id }));
   }
 
+  async function sendUnlessMistyped(values: OfferValues): Promise<void> {
+    const slip = likelySlip(inputOf(values, context), request);
+    if (slip === undefined) await form.submit();
+    else setSlipKrw(slip);
+  }
+
   const footer = (
     <>
       <SubmitButton
@@ -62,14 +72,9 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
         icon="send-outline"
         label={t('offers.send')}
         blockedBy={blockedBy}
+        onPress={() => form.whenValid(sendUnlessMistyped)}
       />
-      {blockedBy?.code === 'verification_rejected' && (
-        <Button
-          look="secondary"
-          label={t('offers.applyAgain')}
-          onPress={() => navigation.navigate('Verification')}
-        />
-      )}
+      {isProfessional(sender.role) && sender.verification !== 'approved' && <ApplyButton />}
       {myOffer && (
         <Button
           look="secondary"
@@ -83,8 +88,21 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
   return (
     <Form form={form} footer={footer}>
       <RequestBar form={form} request={request} />
+      {form.isRestored && <DraftBar onDiscard={form.discardDraft} />}
       <OfferSections form={form} context={context} />
       <FiguresPreview form={form} context={context} />
+      {slipKrw !== undefined && (
+        <ConfirmDialog
+          icon="currency-krw"
+          title={t('offers.slip.title', { amount: won(slipKrw) })}
+          detail={t('offers.slip.detail')}
+          confirmLabel={t('offers.slip.confirm')}
+          dismissLabel={t('offers.slip.dismiss')}
+          // The form shows the sending, so the dialog is gone before the screen is left.
+          onConfirm={() => void form.submit()}
+          onClose={() => setSlipKrw(undefined)}
+        />
+      )}
     </Form>
   );
 }

@@ -3,6 +3,7 @@ import { refusalToApply } from '@naranhi/domain/verification/verification';
 import type { ReactElement } from 'react';
 
 import { Body } from '../../components/ui/Body';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FactRow } from '../../components/ui/Facts';
 import { PushedHeader } from '../../components/ui/Headers';
@@ -12,9 +13,10 @@ import { Screen } from '../../components/ui/Screen';
 import { StandingSummary } from '../../components/verification/Standing';
 import { useStanding } from '../../hooks/useVerification';
 import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
 import { ApplicationForm } from './ApplicationForm';
 
-export function VerificationScreen(): ReactElement {
+export function VerificationScreen({ navigation }: ScreenProps<'Verification'>): ReactElement {
   const { t, longDay } = useWords();
   const query = useStanding();
 
@@ -47,6 +49,11 @@ export function VerificationScreen(): ReactElement {
                 </Card>
               )}
               <Notice icon="lock-outline">{t('verification.whoSeesIt')}</Notice>
+              <Button
+                size="pill"
+                label={t('offers.findRequest')}
+                onPress={() => navigation.popTo('Tabs', { screen: 'Browse' })}
+              />
             </Body>
           ) : (
             <ApplicationForm standing={standing} latest={latest} />
