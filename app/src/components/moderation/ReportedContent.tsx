@@ -1,10 +1,12 @@
 import type { Content } from '@naranhi/domain/moderation/report';
+import type { PricedTerms } from '@naranhi/domain/offers/offer';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useWords } from '../../i18n/words';
+import { useWords, type Words } from '../../i18n/words';
 import { radius } from '../../theme/shape';
 import { describePrice } from '../../utils/describeRequest';
+import { dotted } from '../../utils/dotted';
 import { Photo } from '../photos/Photo';
 import { RequestHeadline } from '../requests/RequestHeadline';
 import { Icon } from '../ui/Icon';
@@ -50,9 +52,21 @@ function OnMarket({ request, offer }: Extract<Content, { isLive: boolean }>): Re
   const text = typed.filter(Boolean).join('\n');
   return (
     <Stack>
-      <RequestHeadline request={request} price={offer ? describePrice(offer, words) : undefined} />
+      <RequestHeadline
+        request={request}
+        price={offer ? describeAmounts(offer, words) : undefined}
+      />
       {text !== '' && <Text selectable>{text}</Text>}
     </Stack>
+  );
+}
+
+/** A bait price shows only beside what the contract comes to. */
+function describeAmounts(offer: PricedTerms, words: Words): string {
+  const { totalCostKrw } = offer;
+  return dotted(
+    describePrice(offer, words),
+    totalCostKrw !== undefined && words.t('offers.inTotal', { amount: words.won(totalCostKrw) }),
   );
 }
 

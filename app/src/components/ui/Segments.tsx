@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/shape';
+import { CountBadge } from './Badge';
 import type { Choice } from './Chips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
-  choices: Choice<Value>[];
+  /** A count is drawn beside the label, and its hint says it to a screen reader. */
+  choices: (Choice<Value> & { count?: number; hint?: string })[];
   value: Value;
   onChange(value: Value): void;
 }
@@ -17,10 +19,12 @@ interface Props<Value> {
 export function Segments<Value>({ choices, value: chosen, onChange }: Props<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.track}>
-      {choices.map(({ value, label }) => (
+      {choices.map(({ value, label, count = 0, hint }) => (
         <Touchable
           key={label}
           role="tab"
+          aria-label={label}
+          accessibilityHint={hint}
           aria-selected={value === chosen}
           onPress={() => onChange(value)}
           style={[styles.segment, value === chosen && styles.chosen]}
@@ -28,6 +32,7 @@ export function Segments<Value>({ choices, value: chosen, onChange }: Props<Valu
           <Text step="strong" color={value === chosen ? 'onPrimary' : 'secondary'} align="center">
             {label}
           </Text>
+          <CountBadge count={count} />
         </Touchable>
       ))}
     </View>
@@ -41,6 +46,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.field,
   },
-  segment: { flex: 1, borderRadius: radius.pill },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: radius.pill,
+  },
   chosen: { backgroundColor: colors.primary },
 });

@@ -19,6 +19,8 @@ export const common = strings({
     chooseDate: 'Choose a date',
     clear: 'Clear {{label}}',
     reason: 'Reason',
+    usualReasons: 'Usual reasons',
+    ownReason: 'Choose one above, or write your own',
     optional: '{{label}} (optional)',
     addUnit: 'Add {{unit}} to {{label}}',
     loading: 'Loading',
@@ -60,6 +62,7 @@ export const common = strings({
       Profile: 'Profile',
       Console: 'Console',
     },
+    workWaits: 'Work is waiting here',
     queues: {
       brokerage: 'Brokerage',
       membership: 'Membership',
@@ -85,6 +88,8 @@ export const common = strings({
     chooseDate: '날짜 선택',
     clear: '{{label}} 지우기',
     reason: '사유',
+    usualReasons: '자주 쓰는 사유',
+    ownReason: '위에서 고르거나 직접 적어 주세요',
     optional: '{{label}} (선택)',
     addUnit: '{{label}}에 {{unit}} 입력',
     loading: '불러오는 중',
@@ -122,6 +127,7 @@ export const common = strings({
       Profile: '내 정보',
       Console: '업무',
     },
+    workWaits: '처리할 일이 있어요',
     queues: { brokerage: '중개', membership: '멤버십', verification: '자격 심사', reports: '신고' },
   },
 });

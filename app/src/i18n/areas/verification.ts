@@ -58,8 +58,16 @@ export const verification = strings({
     approve: 'Approve',
     approveDetail:
       'Do the name and number match the licence? Once approved, they can send offers at once.',
+    approved: '{{name}} can now send offers.',
     reject: 'Reject',
     rejectDetail: 'Say why you are rejecting this. The applicant reads it, and can apply again.',
+    faults: {
+      unreadable: 'Unreadable photo',
+      wrongDocument: 'Wrong document',
+      name: 'Name differs',
+      number: 'Number differs',
+    },
+    rejected: '{{name}} has been told why.',
     queueEmpty: 'No applications are waiting',
     queueEmptyDetail: 'New ones appear here, oldest first.',
   },
@@ -86,7 +94,7 @@ export const verification = strings({
       rejected: {
         badge: '미인증',
         title: '인증 신청이 반려됐어요',
-        detail: '반려 사유를 확인하고 다시 신청해 주세요.',
+        detail: '사유를 확인하고 다시 신청해 주세요.',
         action: '다시 신청하기',
       },
       revoked: {
@@ -118,8 +126,16 @@ export const verification = strings({
     viewLicence: '서류 보기',
     approve: '승인',
     approveDetail: '상호와 등록번호가 서류와 같은가요? 승인하면 바로 제안을 보낼 수 있어요.',
+    approved: '{{name}}의 신청을 승인했어요.',
     reject: '반려',
-    rejectDetail: '반려 사유를 적어 주세요. 신청자가 읽고 다시 신청할 수 있어요.',
+    rejectDetail: '반려 사유는 신청자에게 전달돼요. 신청자는 보완해서 다시 신청할 수 있어요.',
+    faults: {
+      unreadable: '사진이 흐려요',
+      wrongDocument: '자격 서류가 아니에요',
+      name: '상호가 달라요',
+      number: '등록번호가 달라요',
+    },
+    rejected: '{{name}}에 반려 사유를 보냈어요.',
     queueEmpty: '대기 중인 신청이 없어요',
     queueEmptyDetail: '새 신청은 먼저 온 순서대로 보여요.',
   },

@@ -16,6 +16,7 @@ import { Text } from '../../components/ui/Text';
 import { useDismissReports, useRestore } from '../../hooks/useModeration';
 import { useWords } from '../../i18n/words';
 import { dotted } from '../../utils/dotted';
+import { showToast } from '../../utils/toast';
 import { DecisionSheet } from './DecisionSheet';
 import { SanctionMenu } from './SanctionMenu';
 
@@ -33,8 +34,11 @@ export function QueueCard({ item, now }: { item: QueueItem; now: Instant }): Rea
   const isReported = reportCount > 0;
   const isHidden = 'postId' in content && content.hiddenReason !== null;
   const hasEnded = 'isLive' in content && !content.isLive;
-  const keep = (): Promise<void> =>
-    !isReported && isWriting(target) ? restore(target) : dismissReports(target);
+
+  async function keep(): Promise<void> {
+    await (!isReported && isWriting(target) ? restore(target) : dismissReports(target));
+    showToast(t(isHidden ? 'moderation.outcomes.restore' : 'moderation.outcomes.keep'));
+  }
 
   return (
     <Card>

@@ -12,6 +12,9 @@ import {
   useRejectApplication,
 } from '../../hooks/useVerification';
 import { useWords } from '../../i18n/words';
+import { showToast } from '../../utils/toast';
+
+const USUAL_FAULTS = ['unreadable', 'wrongDocument', 'name', 'number'] as const;
 
 export function VerificationQueue(): ReactElement {
   const { t } = useWords();
@@ -46,7 +49,10 @@ export function VerificationQueue(): ReactElement {
           title={approving.businessName}
           detail={t('verification.approveDetail')}
           confirmLabel={t('verification.approve')}
-          onConfirm={() => approve(approving.id)}
+          onConfirm={async () => {
+            await approve(approving.id);
+            showToast(t('verification.approved', { name: approving.businessName }));
+          }}
           onClose={() => setApproving(undefined)}
         />
       )}
@@ -56,8 +62,12 @@ export function VerificationQueue(): ReactElement {
           title={rejecting.businessName}
           detail={t('verification.rejectDetail')}
           confirmLabel={t('verification.reject')}
+          usualReasons={USUAL_FAULTS.map((fault) => t(`verification.faults.${fault}`))}
           draftKey={`rejectApplication.${rejecting.id}`}
-          onConfirm={(reason) => reject(rejecting.id, reason)}
+          onConfirm={async (reason) => {
+            await reject(rejecting.id, reason);
+            showToast(t('verification.rejected', { name: rejecting.businessName }));
+          }}
           onClose={() => setRejecting(undefined)}
         />
       )}
