@@ -16,9 +16,15 @@ import { Input } from './Input';
 
 // A number pad has no Hangul, so Korean units get keys of their own.
 const UNITS = ['억', '천', '만'];
+const SMALL_UNITS = ['만', '천'];
+
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  /** It never comes to 억, so it has no key for that. */
+  isSmall?: boolean;
+}
 
 /** Takes `12억 5천` as well as digits, and echoes what it understood. Read it with `wonFrom`. */
-export function MoneyField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function MoneyField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { t, language, won, explain } = useWords();
   const { field, fieldState } = useController({ control: props.form.control, name: props.name });
   const typed: string = field.value;
@@ -47,7 +53,7 @@ export function MoneyField<Values extends FieldValues>(props: FieldProps<Values>
             {echo}
           </Text>
           {language === 'ko' &&
-            UNITS.map((unit) => (
+            (props.isSmall ? SMALL_UNITS : UNITS).map((unit) => (
               <Touchable
                 key={unit}
                 aria-label={t('common.addUnit', { unit, label: props.label })}

@@ -24,12 +24,15 @@ export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): Re
   const alias = words.alias(request.alias);
   return (
     <Card>
-      <Row gap={12}>
+      <Row gap={12} align="flex-start">
         <IconDisc tile name={plusUntil ? 'autorenew' : 'crown-outline'} size={48} tone="notice" />
         <Stack grow gap={1}>
           <Text step="cardTitle">{alias}</Text>
           <Text step="strong" color="accentText">
             {t('membership.queue.asksFor', { term: t('common.months', { count: request.months }) })}
+          </Text>
+          <Text step="caption">
+            {t('membership.queue.joined', { date: day(seoulDay(request.joinedAt)) })}
           </Text>
         </Stack>
         <Text step="caption">{ago(request.createdAt, now)}</Text>
@@ -44,7 +47,6 @@ export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): Re
           <Badge tone="ended" label={t('market.tiers.free')} />
         )}
         <Badge label={t('membership.queue.openRequests', { count: request.openRequestCount })} />
-        <Badge label={t('membership.queue.joined', { date: day(seoulDay(request.joinedAt)) })} />
       </Row>
       <DecisionButtons
         subject={alias}

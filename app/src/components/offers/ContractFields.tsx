@@ -17,7 +17,7 @@ export function ContractFields({ form }: { form: OfferEntry }): ReactElement {
   const { t } = useWords();
   return (
     <>
-      <MoneyField form={form} name="monthlyFeeKrw" label={t('offers.monthlyFee')} />
+      <MoneyField isSmall form={form} name="monthlyFeeKrw" label={t('offers.monthlyFee')} />
       <MonthsField form={form} name="contractMonths" label={t('offers.contractMonths')} />
       <Card look="highlight">
         <Text step="capitals" color="onHighlight">

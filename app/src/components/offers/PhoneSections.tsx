@@ -70,7 +70,7 @@ function Condition({ form, name, switchName }: ConditionProps): ReactElement {
       />
       {applies && (
         <>
-          <MoneyField form={form} name={`${name}.feeKrw`} label={t(`offers.${name}.fee`)} />
+          <MoneyField isSmall form={form} name={`${name}.feeKrw`} label={t(`offers.${name}.fee`)} />
           <MonthsField form={form} name={`${name}.months`} label={t(`offers.${name}.months`)} />
         </>
       )}

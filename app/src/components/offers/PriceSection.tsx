@@ -20,13 +20,14 @@ export function PriceSection({ form, context }: OfferPartProps): ReactElement {
   return (
     <FormSection title={t('offers.terms')}>
       <MoneyField
+        isSmall={!isApartment(request)}
         form={form}
         name="priceKrw"
         label={t(`offers.prices.${pricedThing}`)}
         help={t(`offers.priceHelp.${priceKind}`)}
       />
       {asked.monthlyRentKrw && (
-        <MoneyField form={form} name="monthlyRentKrw" label={t('offers.monthlyRent')} />
+        <MoneyField isSmall form={form} name="monthlyRentKrw" label={t('offers.monthlyRent')} />
       )}
       {asked.commissionPct && isApartment(request) && (
         <CommissionField

@@ -26,6 +26,8 @@ export function RequestHero({ request, now, onShowTerms }: Props): ReactElement 
   const { t } = words;
   const { title, detail, price } = describeRequest(request, words);
   const status = statusAt(request, now);
+  // With no link to them, the terms are on the same screen, and give the notes in full.
+  const repeatsNotes = !onShowTerms && detail === request.notes;
 
   return (
     <Card look="hero" onPress={onShowTerms}>
@@ -42,7 +44,7 @@ export function RequestHero({ request, now, onShowTerms }: Props): ReactElement 
           <RequestStatusBadge status={status} />
         )}
       </Row>
-      {detail !== '' && (
+      {detail !== '' && !repeatsNotes && (
         <Text color="onPrimarySoft" numberOfLines={3}>
           {detail}
         </Text>

@@ -194,7 +194,7 @@ export const offers = strings({
     youOffered: '제안가 {{amount}}',
     inTotal: '총 {{amount}}',
     openDealRoom: '제안이 선택됐어요. 거래방 열기',
-    wasWithdrawn: '더 이상 선택할 수 없는 제안이에요',
+    wasWithdrawn: '선택 대상에서 빠진 제안이에요',
     whileRequest: {
       open: '선택을 기다리는 중 · {{span}} 남음',
       selected: '다른 제안이 선택됐어요',

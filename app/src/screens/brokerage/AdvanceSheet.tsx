@@ -99,7 +99,12 @@ export function AdvanceSheet({
         />
       )}
       {asks.signedRentKrw && (
-        <MoneyField form={form} name="signedRentKrw" label={t('brokerage.advancing.rent')} />
+        <MoneyField
+          isSmall
+          form={form}
+          name="signedRentKrw"
+          label={t('brokerage.advancing.rent')}
+        />
       )}
       {asks.balanceDate && (
         <DateField
