@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 
 import type { Role } from '@naranhi/domain/accounts/roles';
 import { MINUTE } from '@naranhi/domain/common/time';
+import { readBorders } from '@naranhi/seoul/borders';
+import { chooseDataFolder } from '@naranhi/seoul/dataFolder';
 import type { User } from '@naranhi/server/accounts/users.repository';
 import { createApp } from '@naranhi/server/app';
 import { secretsFrom } from '@naranhi/server/auth/secrets';
@@ -48,6 +50,7 @@ interface SandboxOptions {
   fileStore?: FileStore;
 }
 
+const BORDERS = readBorders(chooseDataFolder(process.env.SEOUL_DATA_DIR));
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
@@ -63,6 +66,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     mailer: codes.sender,
     smsGateway: codes.sender,
     fileStore,
+    borders: BORDERS,
     log: pino({ level: 'error' }),
   };
 

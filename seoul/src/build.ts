@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { TILE_SET } from '@naranhi/domain/map/tileSet';
 import type { Gazetteer } from '@naranhi/domain/places/gazetteer';
 
-import { SAMPLE_FOLDER } from './dataFolder';
+import { bordersOf } from './borders';
+import { describeFolder, SAMPLE_FOLDER } from './dataFolder';
 import { fingerprintOf } from './fingerprint';
-import { bordersOf, placesOf } from './gazetteer';
+import { placesOf } from './gazetteer';
 import { glyphsFor } from './glyphs';
 import { layersOf } from './layers';
 import { type OutputFile, writeFiles } from './output';
@@ -33,7 +34,7 @@ export async function buildSeoul({
   report,
 }: BuildOptions): Promise<void> {
   const isSample = dataFolder === SAMPLE_FOLDER;
-  report(`Seoul data: ${isSample ? 'the sample (model-written and approximate)' : dataFolder}`);
+  report(`Seoul data: ${describeFolder(dataFolder)}`);
 
   const stamp = join(outputFolder, `${fingerprintOf(dataFolder)}.built`);
   if (existsSync(stamp)) return report('  Nothing has changed.');

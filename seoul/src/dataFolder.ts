@@ -10,3 +10,7 @@ export function chooseDataFolder(askedFor: string | undefined, usual = USUAL_FOL
   if (askedFor) return resolve(ROOT, askedFor);
   return existsSync(usual) ? usual : SAMPLE_FOLDER;
 }
+
+export function describeFolder(dataFolder: string): string {
+  return dataFolder === SAMPLE_FOLDER ? 'the sample (model-written and approximate)' : dataFolder;
+}

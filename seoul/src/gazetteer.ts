@@ -1,5 +1,5 @@
 import { DISTRICT_NAMES } from '@naranhi/domain/places/districts';
-import type { Border, Place } from '@naranhi/domain/places/gazetteer';
+import type { Place } from '@naranhi/domain/places/gazetteer';
 import { searchKeyOf } from '@naranhi/domain/places/search';
 
 import type { SeoulData } from './seoulData';
@@ -9,13 +9,6 @@ const CITY = '서울특별시';
 /** In the order that search lists them. */
 export function placesOf(data: SeoulData): Place[] {
   return [...districts(data), ...neighbourhoods(data), ...stations(data), ...complexes(data)];
-}
-
-export function bordersOf(data: SeoulData): Border[] {
-  return data.districts.map(({ properties, geometry }) => ({
-    district: properties.name,
-    rings: geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat(),
-  }));
 }
 
 function districts(data: SeoulData): Place[] {

@@ -6,7 +6,7 @@ import { districtAt } from '@naranhi/domain/places/locate';
 import type { Feature, Geometry } from 'geojson';
 import clipping from 'polygon-clipping';
 
-import { bordersOf } from './gazetteer';
+import { bordersOf } from './borders';
 import type { SeoulData } from './seoulData';
 
 interface Tags {

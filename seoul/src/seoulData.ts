@@ -50,7 +50,7 @@ export function readSeoulData(folder: string): SeoulData {
   };
 }
 
-function readDistricts(file: string): SeoulData['districts'] {
+export function readDistricts(file: string): SeoulData['districts'] {
   const districts = readFeatures(file, format.districtFeature);
   const names = districts.map(({ properties }) => properties.name);
   const missing = DISTRICTS.filter((name) => !names.includes(name));

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { districtAt } from '@naranhi/domain/places/locate';
 import { expect, test } from 'vitest';
 
+import { bordersOf } from '../src/borders';
 import { chooseDataFolder, SAMPLE_FOLDER } from '../src/dataFolder';
-import { bordersOf, placesOf } from '../src/gazetteer';
+import { placesOf } from '../src/gazetteer';
 import { readSeoulData } from '../src/seoulData';
 import { copyOfSample, rewrite, scratchFolder } from './support';
 

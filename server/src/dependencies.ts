@@ -1,4 +1,5 @@
 import type { Instant } from '@naranhi/domain/common/time';
+import type { Border } from '@naranhi/domain/places/gazetteer';
 import type { Logger } from 'pino';
 
 import type { Secrets } from './auth/secrets';
@@ -27,5 +28,6 @@ export interface Dependencies extends Core {
   mailer: Mailer;
   smsGateway: SmsGateway;
   fileStore: FileStore;
+  borders: Border[];
   log: Logger;
 }

@@ -17,7 +17,7 @@ import { httpSmsGateway } from './gateways/smsGateway';
 import { createHttpServer, stopKeepingAlive } from './http/httpServer';
 import { startJobs } from './jobs';
 import { createLog } from './log';
-import { checkDatabase } from './startUp';
+import { builtBorders, checkDatabase } from './startUp';
 
 const TIME_TO_STOP = 20 * SECOND;
 
@@ -42,6 +42,7 @@ const deps: Dependencies = {
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   smsGateway: httpSmsGateway(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN),
   fileStore: await diskFileStore(settings.UPLOAD_DIR),
+  borders: builtBorders(),
   log,
 };
 

@@ -1,10 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import type { Border } from '@naranhi/domain/places/gazetteer';
 import type pg from 'pg';
 
 import { pendingMigrations } from './database/migrations';
 
 export const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** The districts' borders, which `npm run build` takes from the map's data. */
+export function builtBorders(): Border[] {
+  return JSON.parse(readFileSync(new URL('../dist/borders.json', import.meta.url), 'utf8'));
+}
 
 /** Stops the process, with one line on what to do, unless the database is ready for use. */
 export async function checkDatabase(pool: pg.Pool): Promise<void> {

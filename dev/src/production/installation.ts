@@ -12,6 +12,7 @@ import type { Dependencies } from '@naranhi/server/dependencies';
 import { socketEvents } from '@naranhi/server/events/events';
 import { createSocketServer } from '@naranhi/server/events/socketServer';
 import { diskFileStore } from '@naranhi/server/gateways/fileStore';
+import { builtBorders } from '@naranhi/server/startUp';
 import type pg from 'pg';
 import { pino } from 'pino';
 
@@ -71,6 +72,7 @@ export async function install(databaseUrl: string): Promise<Installation> {
       mailer: sender,
       smsGateway: sender,
       fileStore: await diskFileStore(settings.UPLOAD_DIR),
+      borders: builtBorders(),
       log,
     },
     pool,

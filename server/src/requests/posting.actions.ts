@@ -11,6 +11,7 @@ import {
   tierAt,
 } from '@naranhi/domain/membership/tiers';
 import { drawAlias, ownerWord, readAlias, writeAlias } from '@naranhi/domain/offers/alias';
+import { withDistrict } from '@naranhi/domain/requests/district';
 import {
   refusalOfNewCategory,
   refusalOfPastDate,
@@ -22,7 +23,7 @@ import type { OwnRequest, RequestInput } from '@naranhi/domain/requests/request'
 import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
-import type { Core } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 import { announceMatches } from '../matches/announcing.actions';
 import { transact, type Work } from '../work';
 import { ownedBy } from './access';
@@ -31,14 +32,15 @@ import { followOn } from './reposting.actions';
 import type { RequestRecord } from './requests.repository';
 
 export function postRequest(
-  core: Core,
+  deps: Dependencies,
   caller: User,
   input: RequestInput,
   attempt?: Attempt,
 ): Promise<OwnRequest> {
-  return transact(core, async (work) => {
+  const placed = withDistrict(input, deps.borders);
+  return transact(deps, async (work) => {
     const owner = await lockActor(work, caller);
-    const id = await createOnce(work, attempt, (id) => openRequest(work, owner, id, input));
+    const id = await createOnce(work, attempt, (id) => openRequest(work, owner, id, placed));
     return readOwnRequest(work, id);
   });
 }
@@ -75,12 +77,13 @@ export async function openRequest(
 }
 
 export function editRequest(
-  core: Core,
+  deps: Dependencies,
   owner: User,
   id: string,
-  { autoRepost, repostOf: _fixedAtPosting, ...terms }: RequestInput,
+  input: RequestInput,
 ): Promise<OwnRequest> {
-  return transact(core, async (work) => {
+  const { autoRepost, repostOf: _fixedAtPosting, ...terms } = withDistrict(input, deps.borders);
+  return transact(deps, async (work) => {
     const request = ownedBy(owner, await work.requests.lock(id));
     enforce(refusalToEdit(request, work.now));
     enforce(refusalOfPastDate(terms, work.now));

@@ -3,7 +3,7 @@ import { subjectOf } from '@naranhi/domain/notifications/notification';
 import { requestsApi } from '@naranhi/domain/requests/api';
 import { findRequest, phoneRequest, sellRequest } from '@naranhi/domain/test/builders';
 import { post } from '@naranhi/domain/test/steps';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
@@ -69,6 +69,30 @@ test.each([
   const { items } = await seller.call(requestsApi.browse, { query: { model } });
 
   expect(items).toHaveLength(count);
+});
+
+describe('a request that names no district', () => {
+  const inMapo = sellRequest({ ...MAPO, district: undefined });
+
+  async function foundInMapo() {
+    const agent = await market.person('agent');
+    return (await agent.call(requestsApi.browse, { query: { district: '마포구' } })).items;
+  }
+
+  test('is found in the district of its pin', async () => {
+    const { id } = await post(await market.person('consumer'), inMapo);
+
+    expect(await foundInMapo()).toMatchObject([{ id }]);
+  });
+
+  test('is found in the district to which an edit moves it', async () => {
+    const owner = await market.person('consumer');
+    const { id } = await post(owner, sellRequest({ district: undefined }));
+
+    await owner.call(requestsApi.edit, { id, body: inMapo });
+
+    expect(await foundInMapo()).toMatchObject([{ id }]);
+  });
 });
 
 test("a filter does not open another role's category", async () => {

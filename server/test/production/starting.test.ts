@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { onServer, urlOfDatabase } from '@naranhi/dev/localDatabase';
+import { sellRequest } from '@naranhi/domain/test/builders';
+import { post } from '@naranhi/domain/test/steps';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { production, startServer } from './support/production';
@@ -18,6 +20,14 @@ test('the built server answers its health check', async () => {
   const { visitor } = await startServer();
 
   expect(await visitor.http.get('/health')).toMatchObject({ status: 200, data: { status: 'ok' } });
+});
+
+test("the built server knows the districts' borders", async () => {
+  const owner = await (await startServer()).person('consumer');
+
+  const { aptFields } = await post(owner, sellRequest({ district: undefined }));
+
+  expect(aptFields.district).toBe('송파구');
 });
 
 describe('settings', () => {
