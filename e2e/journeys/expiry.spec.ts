@@ -1,16 +1,10 @@
 import { DAY } from '@naranhi/domain/common/time';
-import { post } from '@naranhi/domain/test/steps';
+import { openRequest } from '@naranhi/domain/test/steps';
 import { expect } from '@playwright/test';
 
 import { test } from '../support/journey';
 
 const PAST_EXPIRY = 15 * DAY;
-
-async function ownerOfRequest(market) {
-  const owner = await market.person('consumer');
-  await post(owner);
-  return owner;
-}
 
 /** Starts the app again on a clock that the journey can move. */
 async function movableClockOf(phone) {
@@ -19,13 +13,19 @@ async function movableClockOf(phone) {
   return phone.page.clock;
 }
 
+async function homeWithNewRequest(market, openPhone) {
+  const { owner } = await openRequest(market);
+  const phone = await openPhone(owner);
+  const phoneClock = await movableClockOf(phone);
+  await phone.sees('14 days left');
+  return { phone, phoneClock };
+}
+
 test('a request past its time shows as expired on reopening, and can be reposted', async ({
   market,
   openPhone,
 }) => {
-  const phone = await openPhone(await ownerOfRequest(market));
-  const phoneClock = await movableClockOf(phone);
-  await phone.sees('14 days left');
+  const { phone, phoneClock } = await homeWithNewRequest(market, openPhone);
 
   market.clock.advance(PAST_EXPIRY);
   await phoneClock.fastForward(PAST_EXPIRY);
@@ -42,9 +42,7 @@ test('a request expires on Home by the clock of a phone that is offline', async 
   market,
   openPhone,
 }) => {
-  const phone = await openPhone(await ownerOfRequest(market));
-  const phoneClock = await movableClockOf(phone);
-  await phone.sees('14 days left');
+  const { phone, phoneClock } = await homeWithNewRequest(market, openPhone);
 
   phone.network.cut();
   await phoneClock.fastForward(PAST_EXPIRY);
@@ -54,7 +52,7 @@ test('a request expires on Home by the clock of a phone that is offline', async 
 });
 
 test('a seller cannot send an offer on a request past its time', async ({ market, openPhone }) => {
-  await post(await market.person('consumer'));
+  await openRequest(market);
   const phone = await openPhone(await market.person('phone_seller'));
   const phoneClock = await movableClockOf(phone);
   await phone.tap('Browse', 'tab');
