@@ -26,6 +26,15 @@ test('a party and staff read each other, newest first', async () => {
   ]);
 });
 
+test('a client can give staff a legal scrivener’s number', async () => {
+  const { id, client, staff } = await caseAt(market, 'visit');
+  const body = '법무사님 번호는 010-1234-5678이에요.';
+
+  await write(client, id, 'owner', body);
+
+  expect((await read(staff, id, 'owner')).items).toMatchObject([{ body }]);
+});
+
 test('the client can write before any staff member has the case', async () => {
   const { id, client, staff } = await waitingCase(market);
 
