@@ -19,6 +19,8 @@ import { startJobs } from './jobs';
 import { createLog } from './log';
 import { builtBorders, checkDatabase } from './startUp';
 
+// Shorter than the app waits, so that it hears why no code came.
+const TIME_TO_SEND = 10 * SECOND;
 const TIME_TO_STOP = 20 * SECOND;
 
 const settings = readServerSettings();
@@ -39,8 +41,8 @@ const deps: Dependencies = {
   clock: systemClock,
   events: sharing.events,
   secrets: secretsFrom(settings.AUTH_SECRET),
-  mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-  smsGateway: httpSmsGateway(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN),
+  mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, TIME_TO_SEND),
+  smsGateway: httpSmsGateway(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN, TIME_TO_SEND),
   fileStore: await diskFileStore(settings.UPLOAD_DIR),
   borders: builtBorders(),
   log,

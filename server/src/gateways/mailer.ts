@@ -1,16 +1,17 @@
-import { SECOND } from '@naranhi/domain/common/time';
 import nodemailer from 'nodemailer';
 
 export interface Mailer {
   send(mail: { to: string; subject: string; text: string }): Promise<void>;
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
+/** The time limit is for each step of the exchange. */
+export function smtpMailer(url: string, from: string, timeLimit: number): Mailer {
   const transport = nodemailer.createTransport({
     url,
-    connectionTimeout: 5 * SECOND,
-    greetingTimeout: 5 * SECOND,
-    socketTimeout: 10 * SECOND,
+    dnsTimeout: timeLimit,
+    connectionTimeout: timeLimit,
+    greetingTimeout: timeLimit,
+    socketTimeout: timeLimit,
   });
   return {
     async send(mail) {
