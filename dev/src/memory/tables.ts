@@ -49,7 +49,7 @@ export class Tables {
   readonly plusRequests = new Table<PlusRequestRecord>();
   readonly posts = new Table<PostRecord>();
   readonly rateLimits = new Table<Tally & { key: string }>();
-  readonly reports = new Table<Report & { reporterId: string }>();
+  readonly reports = new Table<Report>();
   readonly requests = new Table<RequestRecord>();
   readonly sessions = new Table<Session>();
   readonly settingChanges = new Table<SettingChange>();

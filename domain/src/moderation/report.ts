@@ -21,8 +21,10 @@ export function isWriting(it: Target): it is WritingTarget {
 export const targetWithReason = target.extend(reasonInput.shape);
 export type TargetWithReason = z.output<typeof targetWithReason>;
 
+/** Only its reporter is ever shown one. */
 export const report = targetWithReason.extend({
   id,
+  reporterId: id,
   status: z.enum(['open', 'resolved']),
   createdAt: instant,
 });

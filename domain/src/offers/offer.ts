@@ -98,6 +98,8 @@ export type RevealedContact = z.output<typeof revealedContact>;
 export const offerDetail = offer.extend({
   /** Whether the viewer sent it. Otherwise the viewer owns the request. */
   isMine: z.boolean(),
+  /** For its sender, and for the request's owner once it is selected. */
+  offererId: id.optional(),
   request: requestSummary,
   /** Only on the selected offer. */
   deal: z.object({ id, offerer: revealedContact }).nullable(),

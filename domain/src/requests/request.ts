@@ -59,6 +59,7 @@ export type RequestStatus = RequestSummary['status'];
 export const ownRequest = requestSummary.and(
   z.object({
     isMine: z.literal(true),
+    ownerId: id,
     autoRepost: z.boolean(),
     newOfferCount: z.int(),
     /** The lowest total among the live offers, or the lowest price where there is no total. */

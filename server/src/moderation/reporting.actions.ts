@@ -20,14 +20,19 @@ export function fileReport(
   return transact(core, async (work) => {
     const reporter = await lockActor(work, caller);
     const id = await createOnce(work, attempt, async (id) => {
-      const report: Report = { id, status: 'open', createdAt: work.now, ...input };
+      const report: Report = {
+        id,
+        reporterId: reporter.id,
+        status: 'open',
+        createdAt: work.now,
+        ...input,
+      };
       if (isWriting(report)) {
         const locked = await lockWriting(work, reporter, report);
-        await addReport(work, report, { reporter, authorId: locked.writing.authorId });
+        await addReport(work, report, locked.writing.authorId);
         await hideIfMuchReported(work, locked);
       } else {
-        const authorId = await lockOnMarket(work, reporter, report);
-        await addReport(work, report, { reporter, authorId });
+        await addReport(work, report, await lockOnMarket(work, reporter, report));
       }
     });
     return found(await work.reports.find(id));
@@ -46,13 +51,9 @@ async function lockOnMarket(work: Work, reporter: User, report: Report): Promise
   throw new Refusal('not_found');
 }
 
-async function addReport(
-  work: Work,
-  report: Report,
-  { reporter, authorId }: { reporter: User; authorId: string },
-): Promise<void> {
-  if (authorId === reporter.id) throw new Refusal('cannot_report_own');
-  if (!(await work.reports.add(report, reporter.id))) throw new Refusal('already_reported');
+async function addReport(work: Work, report: Report, authorId: string): Promise<void> {
+  if (authorId === report.reporterId) throw new Refusal('cannot_report_own');
+  if (!(await work.reports.add(report))) throw new Refusal('already_reported');
   work.refresh({ role: 'moderator' });
 }
 

@@ -13,7 +13,7 @@ export interface Resolution {
 /** Reports change only while their target is locked, and go when it is removed. */
 export interface ReportsRepository {
   /** False if this reporter has reported the target before. */
-  add(report: Report, reporterId: string): Promise<boolean>;
+  add(report: Report): Promise<boolean>;
   find(id: string): Promise<Report | undefined>;
   /** One for each open report whose reporter still has an account, oldest first. */
   openReasons(targetId: string): Promise<string[]>;
@@ -30,7 +30,7 @@ export function openReasonsOn(targetId: Sql): Sql {
 
 export function reportsRepository(db: Connection): ReportsRepository {
   return {
-    async add({ id, targetType, targetId, reason, status, createdAt }, reporterId) {
+    async add({ id, targetType, targetId, reporterId, reason, status, createdAt }) {
       const added = await db.run(sql`
         INSERT INTO reports (id, target_type, target_id, reporter_id, reason, status, created_at)
         VALUES (${id}, ${targetType}, ${targetId}, ${reporterId}, ${reason}, ${status}, ${createdAt})
@@ -40,8 +40,8 @@ export function reportsRepository(db: Connection): ReportsRepository {
 
     find: (id) =>
       db.first(sql`
-        SELECT id, target_type AS "targetType", target_id AS "targetId", reason, status,
-          created_at AS "createdAt"
+        SELECT id, target_type AS "targetType", target_id AS "targetId", reporter_id AS "reporterId",
+          reason, status, created_at AS "createdAt"
         FROM reports WHERE id = ${id}`),
 
     async openReasons(targetId) {

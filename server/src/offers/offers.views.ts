@@ -43,8 +43,10 @@ export function detailView(
   viewer: User,
   now: Instant,
 ): OfferDetail {
+  const isMine = offer.offererId === viewer.id;
   return {
-    isMine: offer.offererId === viewer.id,
+    isMine,
+    offererId: isMine || deal ? offer.offererId : undefined,
     request: summaryView({ ...request, ...offer.answered }, now),
     deal: deal
       ? {

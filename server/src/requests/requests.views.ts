@@ -23,6 +23,7 @@ export function ownView(request: OwnRequestRecord, now: Instant): OwnRequest {
   const isOpen = statusAt(request, now) === 'open';
   return {
     isMine: true,
+    ownerId: request.ownerId,
     autoRepost: request.autoRepost,
     newOfferCount: isOpen ? request.newOfferCount : 0,
     lowestOfferKrw: isOpen ? request.lowestOfferKrw : null,

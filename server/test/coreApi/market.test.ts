@@ -1,5 +1,6 @@
 import { sale, waitingCase } from '@naranhi/domain/test/brokerageSteps';
 import { inDays } from '@naranhi/domain/test/builders';
+import { writtenPost } from '@naranhi/domain/test/community/steps';
 import { activeDeal, openRequest, requestWithOffers } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
@@ -43,7 +44,13 @@ describe.each([
 
     const request = await bodyOf(owner.http.post('/requests', terms));
 
-    expect(request).toMatchObject({ ...terms, status: 'open', notes: '', offerCount: 0 });
+    expect(request).toMatchObject({
+      ...terms,
+      ownerId: owner.id,
+      status: 'open',
+      notes: '',
+      offerCount: 0,
+    });
   });
 
   test('an offer reaches the owner', async () => {
@@ -72,6 +79,14 @@ test('selecting needs no body, and gives the deal', async () => {
     chatId: expect.any(String),
     brokerage: false,
   });
+});
+
+test("a selected offer gives its owner the sender's id", async () => {
+  const { owner, sender, offer } = await activeDeal(market);
+
+  const selected = await bodyOf(owner.http.get(`/offers/${offer.id}`));
+
+  expect(selected).toMatchObject({ status: 'selected', offererId: sender.id });
 });
 
 test.each([undefined, null])(
@@ -122,4 +137,13 @@ test('a post needs only a topic, a kind, a title and a body', async () => {
   expect(await bodyOf(author.http.get('/posts'))).toMatchObject({
     items: [{ ...fields, photoUrls: [], likeCount: 0, hidden: false }],
   });
+});
+
+test('a report needs only a target and a reason', async () => {
+  const { reader, post } = await writtenPost(market);
+  const fields = { targetType: 'post', targetId: post.id, reason: 'Spam' };
+
+  const report = await bodyOf(reader.http.post('/reports', fields));
+
+  expect(report).toMatchObject({ ...fields, reporterId: reader.id, status: 'open' });
 });

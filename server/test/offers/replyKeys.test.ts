@@ -19,12 +19,13 @@ import { connect } from '../support/sockets';
 // Written out, not taken from the schemas, so that a key added to a schema has to be added here.
 const REQUEST =
   'id category status version phoneFields notes ownerAlias offerCount createdAt expiresAt';
-const OWN_REQUEST = `${REQUEST} isMine autoRepost newOfferCount lowestOfferKrw dealId`;
+const OWN_REQUEST = `${REQUEST} isMine ownerId autoRepost newOfferCount lowestOfferKrw dealId`;
 const LISTING = `${REQUEST} isMine myOffer`;
 const TERMS = 'priceKrw monthlyFeeKrw contractMonths totalCostKrw message';
 const OFFER = `id requestId status offererRole alias isVerified dealBand createdAt ${TERMS}`;
 const RECEIVED_OFFER = `${OFFER} isNew`;
 const OFFER_DETAIL = `${OFFER} isMine request deal`;
+const OWN_OFFER = `${OFFER_DETAIL} offererId`;
 
 function expectKeys(reply, keys) {
   expect(Object.keys(reply).sort()).toEqual(keys.split(' ').sort());
@@ -45,8 +46,8 @@ test.each([
   ['owner', 'closing the request', requestsApi.close, 'request', OWN_REQUEST],
   ['owner', 'reading the offer', offersApi.read, 'offer', OFFER_DETAIL],
   ['sender', 'reading the request', requestsApi.read, 'request', LISTING],
-  ['sender', 'reading the offer', offersApi.read, 'offer', OFFER_DETAIL],
-  ['sender', 'withdrawing the offer', offersApi.withdraw, 'offer', OFFER_DETAIL],
+  ['sender', 'reading the offer', offersApi.read, 'offer', OWN_OFFER],
+  ['sender', 'withdrawing the offer', offersApi.withdraw, 'offer', OWN_OFFER],
 ])('the %s gets exactly the agreed keys on %s', async (viewer, _, endpoint, target, keys) => {
   const scene = await requestWithOffers(market);
 
@@ -57,7 +58,7 @@ test.each([
   ['owner', 'their requests', requestsApi.mine, OWN_REQUEST],
   ['owner', 'the offers received', offersApi.received, RECEIVED_OFFER],
   ['sender', 'open requests', requestsApi.browse, LISTING],
-  ['sender', 'their offers', offersApi.mine, OFFER_DETAIL],
+  ['sender', 'their offers', offersApi.mine, OWN_OFFER],
 ])('the %s gets exactly the agreed keys in the list of %s', async (viewer, _, endpoint, keys) => {
   const scene = await requestWithOffers(market);
 
@@ -79,14 +80,14 @@ test('editing gives exactly the agreed keys', async () => {
 });
 
 test('sending gives exactly the agreed keys', async () => {
-  expectKeys((await requestWithOffers(market)).offer, OFFER_DETAIL);
+  expectKeys((await requestWithOffers(market)).offer, OWN_OFFER);
 });
 
 test('the request inside an offer has only what anyone may see of it', async () => {
   expectKeys((await requestWithOffers(market)).offer.request, REQUEST);
 });
 
-test('selection adds a name and a phone to the offer, and nothing else', async () => {
+test('a selected offer leads to a name and a phone, and to no other detail', async () => {
   const { owner, sender, offer, deal } = await activeDeal(market);
 
   const selected = await owner.call(offersApi.read, { id: offer.id });

@@ -10,18 +10,13 @@ export function openReasonsOn({ reports }: Tables, targetId: string): string[] {
 
 export function reportsRepository({ reports, users }: Tables): ReportsRepository {
   return {
-    async add(report, reporterId) {
-      if (reports.has({ targetId: report.targetId, reporterId })) return false;
-      reports.add({ ...report, reporterId });
+    async add(report) {
+      if (reports.has({ targetId: report.targetId, reporterId: report.reporterId })) return false;
+      reports.add(report);
       return true;
     },
 
-    async find(id) {
-      const row = reports.first({ id });
-      if (!row) return undefined;
-      const { reporterId: _, ...report } = row;
-      return report;
-    },
+    find: async (id) => reports.first({ id }),
 
     openReasons: async (targetId) =>
       byAge(reports.all({ targetId, status: 'open' }))
