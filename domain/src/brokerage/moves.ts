@@ -7,7 +7,7 @@ import { type Day, day, type Instant, seoulDay } from '../common/time';
 import type { Transaction } from '../fees/fees';
 import { MAX_NOTE_LENGTH } from './history';
 import { isStaffSeat, refusalTo, type Standing } from './lifeCycle';
-import { PLANNED_STEPS, type PlannedDates, type Progress } from './progress';
+import type { Progress } from './progress';
 import { isLive, stage, stepAfter, stepBefore } from './stages';
 
 export const moveInput = z.object({
@@ -117,19 +117,4 @@ export function changesOfMove(
         visits: isLive(move.to) ? progress.visits.filter((at) => at > now) : [],
       };
   }
-}
-
-/** A changed plan may not come before the stage ahead of it, as that happened or is planned. */
-export function refusalOfPlan(progress: Progress, plan: PlannedDates): Refusal | null {
-  const reasons: FieldReasons = {};
-  let earliest = progress.stageDates.visit;
-  for (const step of PLANNED_STEPS) {
-    const planned = plan[step];
-    const isSettled = step in progress.stageDates && planned === progress.plannedDates[step];
-    if (planned && earliest && planned < earliest && !isSettled) {
-      reasons[step] = reason('date_before_previous_stage', { earliest });
-    }
-    earliest = progress.stageDates[step] ?? planned ?? earliest;
-  }
-  return Refusal.ofFields(reasons);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { pageQuery } from '../api/page';
+import { type Day, type Instant, seoulMoment } from '../common/time';
 import { stage, STEPS } from './stages';
 
 export const QUEUE_FILTERS = ['unclaimed', 'mine', 'overdue'] as const;
@@ -21,3 +22,11 @@ export const queueCounts = z.object({
   dueThisWeek: z.int(),
 });
 export type QueueCounts = z.output<typeof queueCounts>;
+
+const END_OF_QUEUE = '2999-12-31T00:00:00.000Z';
+
+/** Orders the queue by nearest deadline. An unclaimed case is due from when it began to wait. */
+export function placeInQueue(dueOn: Day | null, waitingSince: Instant | null): Instant {
+  const dueAt = dueOn ? seoulMoment(dueOn, '00:00') : END_OF_QUEUE;
+  return waitingSince && waitingSince < dueAt ? waitingSince : dueAt;
+}

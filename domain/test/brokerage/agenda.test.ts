@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { nextTask, pendingReminders } from '../../src/brokerage/agenda';
+import { nextTask } from '../../src/brokerage/agenda';
 import { checklistOf, itemsInHand } from '../../src/brokerage/checklist';
+import { pendingReminders } from '../../src/brokerage/reminders';
 import { atContract, atRegistration, atVisit, JEONSE, SALE } from './progress';
 
 const entryFor = (item, progress) => checklistOf(progress).find((entry) => entry.item === item);

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { actionsOnOffer } from '../../src/brokerage/lifeCycle';
-import { changesOfMove, refusalOfMove, refusalOfPlan } from '../../src/brokerage/moves';
+import { changesOfMove, refusalOfMove } from '../../src/brokerage/moves';
+import { refusalOfPlan } from '../../src/brokerage/plan';
 import { STEPS } from '../../src/brokerage/stages';
 import { addDays } from '../../src/common/time';
 import { atContract, atVisit, SALE } from './progress';

@@ -1,7 +1,7 @@
 import { leaveMembership } from '../membership/departure.actions';
 import { withdrawOffersOf } from '../offers/withdrawal.actions';
 import { closeRequestsOf } from '../requests/ending.actions';
-import { removeVerificationOf } from '../verification/verification.actions';
+import { removeVerificationOf } from '../verification/applying.actions';
 import type { Work } from '../work';
 
 /** Ends a locked user's open requests, live offers, membership and verification. */

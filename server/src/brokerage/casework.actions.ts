@@ -3,7 +3,7 @@ import type { TickInput } from '@naranhi/domain/brokerage/api';
 import type { BrokerageCase } from '@naranhi/domain/brokerage/case';
 import { checklistOf } from '@naranhi/domain/brokerage/checklist';
 import type { NoteInput } from '@naranhi/domain/brokerage/history';
-import { refusalOfPlan } from '@naranhi/domain/brokerage/moves';
+import { refusalOfPlan } from '@naranhi/domain/brokerage/plan';
 import { PLANNED_STEPS, type PlannedDates } from '@naranhi/domain/brokerage/progress';
 import {
   changesOfOutcome,

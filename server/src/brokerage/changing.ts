@@ -1,8 +1,10 @@
 import { enforce, found } from '@naranhi/domain/api/refusal';
-import { nextTask, pendingReminders, placeInQueue } from '@naranhi/domain/brokerage/agenda';
+import { nextTask } from '@naranhi/domain/brokerage/agenda';
 import type { BrokerageCase } from '@naranhi/domain/brokerage/case';
 import type { CaseEvent, NoteInput } from '@naranhi/domain/brokerage/history';
 import { type CaseAction, refusalTo } from '@naranhi/domain/brokerage/lifeCycle';
+import { placeInQueue } from '@naranhi/domain/brokerage/queue';
+import { pendingReminders } from '@naranhi/domain/brokerage/reminders';
 
 import type { User } from '../accounts/users.repository';
 import type { DealRecord } from '../deals/deals.repository';

@@ -1,4 +1,4 @@
-import { pendingReminders, type Reminder } from '@naranhi/domain/brokerage/agenda';
+import { pendingReminders, type Reminder } from '@naranhi/domain/brokerage/reminders';
 
 import type { Core } from '../dependencies';
 import { transact, type Work } from '../work';

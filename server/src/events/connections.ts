@@ -4,7 +4,7 @@ import { millisecondsBetween } from '@naranhi/domain/common/time';
 import type { Server, Socket } from 'socket.io';
 
 import { authenticate, signedUpUser } from '../auth/sessions.actions';
-import { chatEvents } from '../chat/chat.routes';
+import { chatEvents } from '../chat/chat.events';
 import type { Dependencies } from '../dependencies';
 import { refusalFor } from '../http/errors';
 import { roomOf } from './events';

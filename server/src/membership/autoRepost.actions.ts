@@ -5,16 +5,17 @@ import { refusalOfPastDate } from '@naranhi/domain/requests/lifeCycle';
 
 import type { User } from '../accounts/users.repository';
 import type { Dependencies } from '../dependencies';
-import { allowanceOf, openRequest } from '../requests/posting.actions';
+import { openRequest } from '../requests/posting.actions';
 import type { RequestRecord } from '../requests/requests.repository';
 import { transact, type Work } from '../work';
+import { allowanceOf } from './allowance';
 
 /**
  * Reposts the expired requests that are set to. Each has a transaction of its own, which clears
  * the setting, so one that fails holds up no other and is tried again in the next round.
  */
 export async function repostExpired(deps: Dependencies): Promise<void> {
-  for (const { id, ownerId } of await deps.database.memberships.listAwaitingRepost()) {
+  for (const { id, ownerId } of await deps.database.requests.listAwaitingRepost()) {
     await transact(deps, (work) => repostOnce(work, ownerId, id)).catch((err: unknown) =>
       deps.log.error({ err, requestId: id }, 'repost failed'),
     );
@@ -29,7 +30,7 @@ async function repostOnce(work: Work, ownerId: string, requestId: string): Promi
 
   const mayPost = owner?.role === 'consumer' && !owner.suspendedAt;
   // A request is expired from the moment its time is up, so its owner may have been quicker.
-  if (mayPost && !(await work.memberships.isReposted(requestId))) {
+  if (mayPost && !(await work.requests.isReposted(requestId))) {
     await repostOrSayWhyNot(work, owner, request);
   }
 }

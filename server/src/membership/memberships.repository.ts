@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
 import { newestFirst, oldestFirst, type Slice } from '../database/paging';
-import { isOpenAt, type RequestRecord } from '../requests/requests.repository';
+import { isOpenAt } from '../requests/requests.repository';
 
 export interface PlusRequestRecord extends PlusRequest {
   userId: string;
@@ -44,12 +44,6 @@ export interface MembershipsRepository {
   idsToTellOfEnd(now: Instant, horizon: Instant): Promise<string[]>;
   /** False if the user's present `plusUntil` was marked already. */
   markReminded(userId: string): Promise<boolean>;
-
-  /** When each of the user's open requests expires, soonest first. */
-  slotExpiriesOf(userId: string, now: Instant): Promise<Instant[]>;
-  /** Expired requests that still have `autoRepost` set. */
-  listAwaitingRepost(): Promise<Pick<RequestRecord, 'id' | 'ownerId'>[]>;
-  isReposted(requestId: string): Promise<boolean>;
 }
 
 const PLUS_REQUEST_COLUMNS = sql`
@@ -118,23 +112,6 @@ export function membershipsRepository(db: Connection): MembershipsRepository {
         UPDATE users SET plus_reminded_of = plus_until
         WHERE id = ${userId} AND plus_until IS DISTINCT FROM plus_reminded_of`);
       return marked > 0;
-    },
-
-    async slotExpiriesOf(userId, now) {
-      const open = await db.all<{ expiresAt: Instant }>(sql`
-        SELECT expires_at AS "expiresAt" FROM requests
-        WHERE owner_id = ${userId} AND ${isOpenAt(now)} ORDER BY expires_at`);
-      return open.map(({ expiresAt }) => expiresAt);
-    },
-
-    listAwaitingRepost: () =>
-      db.all(sql`
-        SELECT id, owner_id AS "ownerId" FROM requests
-        WHERE status = 'expired' AND auto_repost ORDER BY expires_at`),
-
-    async isReposted(requestId) {
-      const copy = await db.first(sql`SELECT id FROM requests WHERE repost_of = ${requestId}`);
-      return copy !== undefined;
     },
   };
 }

@@ -16,7 +16,7 @@ export async function readMembership({ database, clock }: Core, member: User): P
   const now = clock.now();
   const [settings, expiries, pending] = await Promise.all([
     database.settings.read(),
-    database.memberships.slotExpiriesOf(member.id, now),
+    database.requests.listOpenExpiries(member.id, now),
     database.memberships.findPendingOf(member.id),
   ]);
   const standing = standingView(member.plusUntil, now);

@@ -7,7 +7,6 @@ import type { Connection } from '../database/connection';
 import { countOf } from '../database/counting';
 import { newestFirst, oldestFirst, type Slice } from '../database/paging';
 import { isOpenAt } from '../requests/requests.repository';
-import { openReasonsOn } from './reports.repository';
 
 export interface QueueRecord extends Omit<QueueItem, 'reportCount' | 'reasons'> {
   /** One for each open report, oldest first. */
@@ -42,7 +41,10 @@ const HIDDEN = sql`(
 function itemsOf(targets: Sql, now: Instant): Sql {
   return sql`
     SELECT targets.id, targets.created_at AS "createdAt",
-      ${openReasonsOn(sql`targets.id`)} AS reasons,
+      ARRAY(
+        SELECT reason FROM reports WHERE target_id = targets.id AND status = 'open'
+        ORDER BY reports.created_at, reports.id
+      ) AS reasons,
       CASE target_type
         WHEN 'post' THEN json_build_object(
           'targetType', target_type, 'postId', posts.id, 'title', posts.title, 'body', posts.body,

@@ -58,7 +58,7 @@ async function addReport(work: Work, report: Report, authorId: string): Promise<
 }
 
 async function hideIfMuchReported(work: Work, locked: LockedWriting): Promise<void> {
-  const reasons = await work.reports.openReasons(locked.writing.id);
+  const reasons = await work.reports.reasonsThatCount(locked.writing.id);
   if (reasons.length < REPORTS_TO_HIDE || locked.writing.hiddenAt !== null) return;
   const [commonest] = tallyReasons(reasons);
   await hideForReview(work, locked, found(commonest).reason);

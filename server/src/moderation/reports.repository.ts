@@ -1,6 +1,6 @@
 import type { Instant } from '@naranhi/domain/common/time';
 import type { Report } from '@naranhi/domain/moderation/report';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
 
@@ -16,16 +16,9 @@ export interface ReportsRepository {
   add(report: Report): Promise<boolean>;
   find(id: string): Promise<Report | undefined>;
   /** One for each open report whose reporter still has an account, oldest first. */
-  openReasons(targetId: string): Promise<string[]>;
+  reasonsThatCount(targetId: string): Promise<string[]>;
   /** Gives the number of reports that were open. */
   resolveOpen(targetId: string, resolution: Resolution): Promise<number>;
-}
-
-export function openReasonsOn(targetId: Sql): Sql {
-  return sql`ARRAY(
-    SELECT reason FROM reports WHERE target_id = ${targetId} AND status = 'open'
-    ORDER BY reports.created_at, reports.id
-  )`;
 }
 
 export function reportsRepository(db: Connection): ReportsRepository {
@@ -44,7 +37,7 @@ export function reportsRepository(db: Connection): ReportsRepository {
           reason, status, created_at AS "createdAt"
         FROM reports WHERE id = ${id}`),
 
-    async openReasons(targetId) {
+    async reasonsThatCount(targetId) {
       const reports = await db.all<Pick<Report, 'reason'>>(sql`
         SELECT reason FROM reports JOIN users ON users.id = reporter_id
         WHERE target_id = ${targetId} AND status = 'open' AND deleted_at IS NULL

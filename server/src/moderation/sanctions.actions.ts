@@ -9,7 +9,7 @@ import { signOutEverywhere } from '../auth/sessions.actions';
 import type { Core } from '../dependencies';
 import { withdrawOffersOf } from '../offers/withdrawal.actions';
 import { closeRequestsOf } from '../requests/ending.actions';
-import { revokeVerification } from '../verification/verification.actions';
+import { revokeVerification } from '../verification/deciding.actions';
 import { transact, type Work } from '../work';
 
 /** Takes no lock, since the author has to be locked before any request is. */

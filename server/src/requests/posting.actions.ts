@@ -3,13 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { enforce } from '@naranhi/domain/api/refusal';
 import { after } from '@naranhi/domain/common/time';
-import {
-  type Allowance,
-  allowances,
-  refusalToAutoRepost,
-  refusalToTakeSlot,
-  tierAt,
-} from '@naranhi/domain/membership/tiers';
+import { refusalToAutoRepost, refusalToTakeSlot } from '@naranhi/domain/membership/tiers';
 import { drawAlias, ownerWord, readAlias, writeAlias } from '@naranhi/domain/offers/alias';
 import { withDistrict } from '@naranhi/domain/requests/district';
 import {
@@ -25,6 +19,7 @@ import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import type { Dependencies } from '../dependencies';
 import { announceMatches } from '../matches/announcing.actions';
+import { allowanceOf } from '../membership/allowance';
 import { transact, type Work } from '../work';
 import { ownedBy } from './access';
 import { readOwnRequest } from './reading.actions';
@@ -101,8 +96,4 @@ export function editRequest(
     await announceMatches(work, edited, request.terms);
     return readOwnRequest(work, id);
   });
-}
-
-export async function allowanceOf({ settings, now }: Work, owner: User): Promise<Allowance> {
-  return allowances(await settings.read())[tierAt(owner.plusUntil, now)];
 }

@@ -41,6 +41,11 @@ export interface RequestsRepository {
     slice: Slice,
   ): Promise<OwnRequestRecord[]>;
   countOpen(ownerId: string, now: Instant): Promise<number>;
+  /** When each of the owner's open requests expires, soonest first. */
+  listOpenExpiries(ownerId: string, now: Instant): Promise<Instant[]>;
+  /** Expired requests that still have `autoRepost` set. */
+  listAwaitingRepost(): Promise<Pick<RequestRecord, 'id' | 'ownerId'>[]>;
+  isReposted(requestId: string): Promise<boolean>;
   lock(id: string): Promise<RequestRecord | undefined>;
   /** Includes those that are past their time and await the expiry job. */
   lockOpenOf(ownerId: string): Promise<RequestRecord[]>;
@@ -102,6 +107,23 @@ export function requestsRepository(db: Connection): RequestsRepository {
       const { count } = await db.one<{ count: number }>(sql`
         SELECT count(*) FROM requests WHERE owner_id = ${ownerId} AND ${isOpenAt(now)}`);
       return count;
+    },
+
+    async listOpenExpiries(ownerId, now) {
+      const open = await db.all<{ expiresAt: Instant }>(sql`
+        SELECT expires_at AS "expiresAt" FROM requests
+        WHERE owner_id = ${ownerId} AND ${isOpenAt(now)} ORDER BY expires_at`);
+      return open.map(({ expiresAt }) => expiresAt);
+    },
+
+    listAwaitingRepost: () =>
+      db.all(sql`
+        SELECT id, owner_id AS "ownerId" FROM requests
+        WHERE status = 'expired' AND auto_repost ORDER BY expires_at`),
+
+    async isReposted(requestId) {
+      const copy = await db.first(sql`SELECT id FROM requests WHERE repost_of = ${requestId}`);
+      return copy !== undefined;
     },
 
     lock: (id) => db.first(sql`${REQUESTS} WHERE id = ${id} FOR NO KEY UPDATE`),

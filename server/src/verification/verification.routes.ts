@@ -1,7 +1,8 @@
 import { verificationApi } from '@naranhi/domain/verification/api';
 
 import { type Route, route } from '../http/route';
-import { apply, decide, listQueue, readLatest } from './verification.actions';
+import { apply, readLatest } from './applying.actions';
+import { decide, listQueue } from './deciding.actions';
 
 export const verificationRoutes: Route[] = [
   route(verificationApi.apply, (deps, { user, body, attempt }) => apply(deps, user, body, attempt)),

@@ -8,7 +8,7 @@ import { noticesOf, offerOn, post, requestWithOffers } from '@naranhi/domain/tes
 import { verificationApi } from '@naranhi/domain/verification/api';
 import { expect, test } from 'vitest';
 
-import { revokeVerification } from '../../src/verification/verification.actions';
+import { revokeVerification } from '../../src/verification/deciding.actions';
 import { transact } from '../../src/work';
 import { market } from '../support/market';
 import { operator } from '../support/operator';

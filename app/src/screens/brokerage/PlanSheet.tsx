@@ -1,4 +1,4 @@
-import { refusalOfPlan } from '@naranhi/domain/brokerage/moves';
+import { refusalOfPlan } from '@naranhi/domain/brokerage/plan';
 import { PLANNED_STEPS, type PlannedDates, plannedDates } from '@naranhi/domain/brokerage/progress';
 import { shownStage } from '@naranhi/domain/brokerage/stages';
 import type { ReactElement } from 'react';

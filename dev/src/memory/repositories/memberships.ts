@@ -1,12 +1,12 @@
 import type { User } from '@naranhi/server/accounts/users.repository';
 import type { MembershipsRepository } from '@naranhi/server/membership/memberships.repository';
 
-import { newestFirst, oldestFirst, sortedBy } from '../lists';
+import { newestFirst, oldestFirst } from '../lists';
 import type { Tables } from '../tables';
 import { openRequestsOf } from './requests';
 
 export function membershipsRepository(tables: Tables): MembershipsRepository {
-  const { plusRequests, membershipHistory, plusReminders, requests, users } = tables;
+  const { plusRequests, membershipHistory, plusReminders, users } = tables;
   const isReminded = ({ id, plusUntil }: User): boolean =>
     plusReminders.has({ userId: id, plusUntil });
 
@@ -49,17 +49,5 @@ export function membershipsRepository(tables: Tables): MembershipsRepository {
       plusReminders.put({ userId }, { userId, plusUntil: user.plusUntil });
       return true;
     },
-
-    async slotExpiriesOf(userId, now) {
-      const expiries = openRequestsOf(tables, userId, now).map(({ expiresAt }) => expiresAt);
-      return expiries.sort();
-    },
-
-    async listAwaitingRepost() {
-      const awaiting = requests.all({ status: 'expired', autoRepost: true });
-      return sortedBy(awaiting, ({ expiresAt }) => expiresAt);
-    },
-
-    isReposted: async (requestId) => requests.has({ repostOf: requestId }),
   };
 }

@@ -4,10 +4,6 @@ import type { SuspensionsRepository } from '@naranhi/server/moderation/suspensio
 import { byAge, newestFirst } from '../lists';
 import type { Tables } from '../tables';
 
-export function openReasonsOn({ reports }: Tables, targetId: string): string[] {
-  return byAge(reports.all({ targetId, status: 'open' })).map(({ reason }) => reason);
-}
-
 export function reportsRepository({ reports, users }: Tables): ReportsRepository {
   return {
     async add(report) {
@@ -18,7 +14,7 @@ export function reportsRepository({ reports, users }: Tables): ReportsRepository
 
     find: async (id) => reports.first({ id }),
 
-    openReasons: async (targetId) =>
+    reasonsThatCount: async (targetId) =>
       byAge(reports.all({ targetId, status: 'open' }))
         .filter(({ reporterId }) => users.has({ id: reporterId }))
         .map(({ reason }) => reason),

@@ -8,7 +8,6 @@ import type {
 
 import { byAge, countOf, newestFirst, oldestFirst } from '../lists';
 import type { Tables } from '../tables';
-import { openReasonsOn } from './moderation';
 import { isOpenAt } from './requests';
 
 /** What a target holds, and who wrote it. */
@@ -71,6 +70,10 @@ function authorOf({ users }: Tables, id: string): Author | null {
     isVerified: user.verification === 'approved',
     isSuspended: user.suspendedAt !== null,
   };
+}
+
+function openReasonsOn({ reports }: Tables, targetId: string): string[] {
+  return byAge(reports.all({ targetId, status: 'open' })).map(({ reason }) => reason);
 }
 
 function itemsOf(tables: Tables, targets: Position[], now: Instant): QueueRecord[] {

@@ -53,6 +53,18 @@ export function requestsRepository(tables: Tables): RequestsRepository {
 
     countOpen: async (ownerId, now) => openRequestsOf(tables, ownerId, now).length,
 
+    async listOpenExpiries(ownerId, now) {
+      const expiries = openRequestsOf(tables, ownerId, now).map(({ expiresAt }) => expiresAt);
+      return expiries.sort();
+    },
+
+    async listAwaitingRepost() {
+      const awaiting = requests.all({ status: 'expired', autoRepost: true });
+      return sortedBy(awaiting, ({ expiresAt }) => expiresAt);
+    },
+
+    isReposted: async (requestId) => requests.has({ repostOf: requestId }),
+
     lock: async (id) => requests.first({ id }),
 
     lockOpenOf: async (ownerId) => requests.all({ ownerId, status: 'open' }),

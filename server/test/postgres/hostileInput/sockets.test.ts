@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { activeDeal } from '@naranhi/domain/test/steps';
 import { describe, expect, test } from 'vitest';
 
-import { chatEvents } from '../../../src/chat/chat.routes';
+import { chatEvents } from '../../../src/chat/chat.events';
 import { market } from '../../support/market';
 import { connect, connectWith } from '../../support/sockets';
 import { DEEP, spoiltBodies } from './spoiling';

@@ -1,62 +1,14 @@
 import type { Page, PageQuery } from '@naranhi/domain/api/page';
-import { enforce, found, Refusal } from '@naranhi/domain/api/refusal';
-import {
-  type Application,
-  type ApplicationInput,
-  refusalToApply,
-  standingOf,
-  type Verification,
-} from '@naranhi/domain/verification/verification';
+import { found, Refusal } from '@naranhi/domain/api/refusal';
+import type { Application, Verification } from '@naranhi/domain/verification/verification';
 
-import { lockActor } from '../accounts/actor';
-import type { User } from '../accounts/users.repository';
-import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { readPage } from '../database/paging';
 import type { Core } from '../dependencies';
 import { withdrawOffersOf } from '../offers/withdrawal.actions';
-import { attachUploads, detachUploads } from '../uploads/attaching.actions';
 import { transact, type Work } from '../work';
 import { applicationView, verificationView } from './verification.views';
 
 type Decision = { status: 'approved'; reason: null } | { status: 'rejected'; reason: string };
-
-export function apply(
-  core: Core,
-  caller: User,
-  input: ApplicationInput,
-  attempt?: Attempt,
-): Promise<Verification> {
-  return transact(core, async (work) => {
-    const user = await lockActor(work, caller);
-    const id = await createOnce(work, attempt, async (id) => {
-      enforce(refusalToApply(standingOf(user, await work.verifications.findOf(user.id))));
-      await removeVerificationOf(work, user.id);
-      await attachUploads(work, {
-        ids: [input.uploadId],
-        uploaderId: user.id,
-        purpose: 'licence',
-        field: 'uploadId',
-      });
-      await work.verifications.add({
-        ...input,
-        id,
-        userId: user.id,
-        status: 'pending',
-        reason: null,
-        createdAt: work.now,
-        decidedAt: null,
-      });
-      await work.users.save({ ...user, verification: 'pending' });
-      work.refresh({ role: 'moderator' });
-    });
-    return verificationView(found(await work.verifications.find(id)));
-  });
-}
-
-export async function readLatest({ database }: Core, user: User): Promise<Verification | null> {
-  const latest = await database.verifications.findOf(user.id);
-  return latest ? verificationView(latest) : null;
-}
 
 export function listQueue({ database }: Core, query: PageQuery): Promise<Page<Application>> {
   return readPage(query, (slice) => database.verifications.listPending(slice), applicationView);
@@ -108,13 +60,4 @@ export async function revokeVerification(
     link: { to: 'verification' },
     values: { reason },
   });
-}
-
-/** Removes a locked user's application, if they have one, and lets go of its licence image. */
-export async function removeVerificationOf(work: Work, userId: string): Promise<void> {
-  const application = await work.verifications.findOf(userId);
-  if (!application) return;
-  await work.verifications.remove(application.id);
-  await detachUploads(work, [application.uploadId]);
-  if (application.status === 'pending') work.refresh({ role: 'moderator' });
 }
