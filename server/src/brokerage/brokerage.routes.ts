@@ -1,8 +1,6 @@
 import { brokerageApi as api } from '@naranhi/domain/brokerage/api';
 
 import { type Route, route } from '../http/route';
-import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
-import { countCall } from '../rateLimits/rateLimits.actions';
 import { planDates, scheduleVisit, settleVisit, tickItem, writeNote } from './casework.actions';
 import { handOver } from './handOver.actions';
 import { claimCase, releaseCase, takeOverCase } from './holding.actions';
@@ -30,9 +28,8 @@ export const brokerageRoutes: Route[] = [
   route(api.note, (deps, { user, id, body, attempt }) => writeNote(deps, user, id, body, attempt)),
 
   route(api.messages, (deps, { user, id, query }) => listThread(deps, user, id, query)),
-  route(api.write, async (deps, { user, id, body, attempt }) => {
-    await countCall(deps, ACCOUNT_LIMITS.caseMessages, user.id);
-    return writeInThread(deps, user, id, body, attempt);
-  }),
+  route(api.write, (deps, { user, id, body, attempt }) =>
+    writeInThread(deps, user, id, body, attempt),
+  ),
   route(api.markRead, (deps, { user, id, body }) => markThreadRead(deps, user, id, body.side)),
 ];

@@ -6,7 +6,9 @@ import type { Side } from '@naranhi/domain/deals/deal';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { readPage } from '../database/paging';
-import type { Core } from '../dependencies';
+import type { Core, Dependencies } from '../dependencies';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import type { CaseParty, CaseRecord } from './caseRecord';
 import { enforceLifeCycle, saveCase } from './changing';
@@ -29,14 +31,15 @@ export async function listThread(
   );
 }
 
-export function writeInThread(
-  core: Core,
+export async function writeInThread(
+  deps: Dependencies,
   sender: User,
   caseId: string,
   { side, body }: CaseMessageInput,
   attempt?: Attempt,
 ): Promise<CaseMessage> {
-  return transact(core, async (work) => {
+  await countCall(deps, ACCOUNT_LIMITS.caseMessages, sender.id);
+  return transact(deps, async (work) => {
     const record = found(await work.cases.lock(caseId));
     const party = partyOfThread(record, sender, side);
 

@@ -39,3 +39,7 @@ export function listBlocks(
     (block) => block,
   );
 }
+
+export function unblock({ database }: Core, blocker: User, blockId: string): Promise<void> {
+  return database.blocks.remove(blockId, blocker.id);
+}

@@ -7,7 +7,9 @@ import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { readPage } from '../database/paging';
-import type { Core } from '../dependencies';
+import type { Core, Dependencies } from '../dependencies';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import { readableBy, writtenBy } from './access';
 import { commentView, postView } from './community.views';
@@ -28,13 +30,14 @@ export async function listComments(
   );
 }
 
-export function writeComment(
-  core: Core,
+export async function writeComment(
+  deps: Dependencies,
   caller: User,
   { postId, body }: { postId: string; body: string },
   attempt?: Attempt,
 ): Promise<Comment> {
-  return transact(core, async (work) => {
+  await countCall(deps, ACCOUNT_LIMITS.comments, caller.id);
+  return transact(deps, async (work) => {
     const author = await lockActor(work, caller);
     const post = readableBy(author, await work.posts.lock(postId, author.id));
     const id = await createOnce(work, attempt, async (id) => {

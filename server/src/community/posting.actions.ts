@@ -5,7 +5,9 @@ import { canBeReviewed, refusalToRespond } from '@naranhi/domain/community/rules
 import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
-import type { Core } from '../dependencies';
+import type { Core, Dependencies } from '../dependencies';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import { readableBy, writtenBy } from './access';
 import { postView } from './community.views';
@@ -14,13 +16,14 @@ import type { PostRecord } from './posts.repository';
 import { readPost } from './reading.actions';
 import { NOT_HIDDEN } from './writing';
 
-export function writePost(
-  core: Core,
+export async function writePost(
+  deps: Dependencies,
   caller: User,
   input: PostInput,
   attempt?: Attempt,
 ): Promise<Post> {
-  return transact(core, async (work) => {
+  await countCall(deps, ACCOUNT_LIMITS.posts, caller.id);
+  return transact(deps, async (work) => {
     const author = await lockActor(work, caller);
     const id = await createOnce(work, attempt, async (id) => {
       const post: PostRecord = {

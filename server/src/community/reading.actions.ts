@@ -6,6 +6,7 @@ import { searchWordsOf } from '@naranhi/domain/community/search';
 import type { User } from '../accounts/users.repository';
 import { readPage } from '../database/paging';
 import type { Repositories } from '../database/repositories';
+import type { Core } from '../dependencies';
 import { readableBy } from './access';
 import { postView } from './community.views';
 
@@ -14,7 +15,7 @@ export async function readPost({ posts }: Repositories, viewer: User, id: string
 }
 
 export function listFeed(
-  { posts }: Repositories,
+  { database: { posts } }: Core,
   viewer: User,
   query: FeedQuery,
 ): Promise<Page<Post>> {
@@ -28,7 +29,7 @@ export function listFeed(
 }
 
 export function listMyPosts(
-  { posts }: Repositories,
+  { database: { posts } }: Core,
   author: User,
   query: PageQuery,
 ): Promise<Page<Post>> {

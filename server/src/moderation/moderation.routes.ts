@@ -1,20 +1,17 @@
 import { moderationApi } from '@naranhi/domain/moderation/api';
 
 import { type Route, route } from '../http/route';
-import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
-import { countCall } from '../rateLimits/rateLimits.actions';
 import { dismiss, restore, uphold } from './decisions.actions';
-import { listHidden, listReported, listSuspensions } from './queue.actions';
+import { countQueues, listHidden, listReported, listSuspensions } from './queue.actions';
 import { fileReport } from './reporting.actions';
 import { liftSuspension, revokeAuthorOf, suspendAuthorOf } from './sanctions.actions';
 
 export const moderationRoutes: Route[] = [
-  route(moderationApi.report, async (deps, { user, body, attempt }) => {
-    await countCall(deps, ACCOUNT_LIMITS.reports, user.id);
-    return fileReport(deps, user, body, attempt);
-  }),
+  route(moderationApi.report, (deps, { user, body, attempt }) =>
+    fileReport(deps, user, body, attempt),
+  ),
 
-  route(moderationApi.counts, ({ database }) => database.moderationQueue.count()),
+  route(moderationApi.counts, (deps) => countQueues(deps)),
   route(moderationApi.reported, (deps, { query }) => listReported(deps, query)),
   route(moderationApi.hidden, (deps, { query }) => listHidden(deps, query)),
   route(moderationApi.suspensions, (deps, { query }) => listSuspensions(deps, query)),

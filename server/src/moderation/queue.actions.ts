@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@naranhi/domain/api/page';
+import type { QueueCounts } from '@naranhi/domain/moderation/api';
 import type { QueueItem, Suspension } from '@naranhi/domain/moderation/report';
 
 import { readPage } from '../database/paging';
@@ -20,4 +21,8 @@ export function listHidden({ database, clock }: Core, query: PageQuery): Promise
 
 export function listSuspensions({ database }: Core, query: PageQuery): Promise<Page<Suspension>> {
   return readPage(query, database.suspensions.listInForce, (suspension) => suspension);
+}
+
+export function countQueues({ database }: Core): Promise<QueueCounts> {
+  return database.moderationQueue.count();
 }

@@ -7,17 +7,20 @@ import { lockActor } from '../accounts/actor';
 import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { type LockedWriting, lockWriting } from '../community/access';
-import type { Core } from '../dependencies';
+import type { Dependencies } from '../dependencies';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import { hideForReview } from './hiding.actions';
 
-export function fileReport(
-  core: Core,
+export async function fileReport(
+  deps: Dependencies,
   caller: User,
   input: TargetWithReason,
   attempt?: Attempt,
 ): Promise<Report> {
-  return transact(core, async (work) => {
+  await countCall(deps, ACCOUNT_LIMITS.reports, caller.id);
+  return transact(deps, async (work) => {
     const reporter = await lockActor(work, caller);
     const id = await createOnce(work, attempt, async (id) => {
       const report: Report = {

@@ -1,17 +1,10 @@
 import { notificationsApi } from '@naranhi/domain/notifications/api';
 
-import { readPage } from '../database/paging';
 import { type Route, route } from '../http/route';
-import { notificationView } from './notifications.views';
+import { countUnread, listInbox, markInboxRead } from './notifications.actions';
 
 export const notificationRoutes: Route[] = [
-  route(notificationsApi.list, ({ database }, { user, query }) =>
-    readPage(query, (slice) => database.notifications.listOf(user.id, slice), notificationView),
-  ),
-  route(notificationsApi.unread, ({ database }, { user }) =>
-    database.notifications.countUnread(user.id),
-  ),
-  route(notificationsApi.markRead, ({ database }, { user, body }) =>
-    database.notifications.markRead(user.id, body.upTo),
-  ),
+  route(notificationsApi.list, (deps, { user, query }) => listInbox(deps, user, query)),
+  route(notificationsApi.unread, (deps, { user }) => countUnread(deps, user)),
+  route(notificationsApi.markRead, (deps, { user, body }) => markInboxRead(deps, user, body.upTo)),
 ];

@@ -1,7 +1,13 @@
 import { offersApi } from '@naranhi/domain/offers/api';
 
 import { type Route, route } from '../http/route';
-import { listMyOffers, listReceivedOffers, markOffersSeen, readOffer } from './reading.actions';
+import {
+  countMyOffers,
+  listMyOffers,
+  listReceivedOffers,
+  markOffersSeen,
+  readOffer,
+} from './reading.actions';
 import { sendOffer } from './sending.actions';
 import { withdrawOffer } from './withdrawal.actions';
 
@@ -14,9 +20,7 @@ export const offerRoutes: Route[] = [
     markOffersSeen(deps, user, id, body.upTo),
   ),
   route(offersApi.mine, (deps, { user, query }) => listMyOffers(deps, user, query)),
-  route(offersApi.counts, ({ database, clock }, { user }) =>
-    database.offers.countSentBy(user.id, clock.now()),
-  ),
+  route(offersApi.counts, (deps, { user }) => countMyOffers(deps, user)),
   route(offersApi.read, (deps, { user, id }) => readOffer(deps, user, id)),
   route(offersApi.withdraw, (deps, { user, id }) => withdrawOffer(deps, user, id)),
 ];

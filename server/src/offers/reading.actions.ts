@@ -3,6 +3,7 @@ import { found, Refusal } from '@naranhi/domain/api/refusal';
 import type { Instant } from '@naranhi/domain/common/time';
 import type { MyOffersQuery } from '@naranhi/domain/offers/api';
 import type { OfferDetail, ReceivedOffer } from '@naranhi/domain/offers/offer';
+import type { OfferStatus } from '@naranhi/domain/offers/status';
 
 import type { User } from '../accounts/users.repository';
 import { readPage } from '../database/paging';
@@ -61,6 +62,13 @@ export async function listMyOffers(
     return detailView({ offer, request, deal }, sender, now);
   });
   return { items, nextCursor };
+}
+
+export function countMyOffers(
+  { database, clock }: Core,
+  sender: User,
+): Promise<Record<OfferStatus, number>> {
+  return database.offers.countSentBy(sender.id, clock.now());
 }
 
 export function markOffersSeen(

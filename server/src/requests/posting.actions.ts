@@ -20,18 +20,21 @@ import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import type { Dependencies } from '../dependencies';
 import { announceMatches } from '../matches/announcing.actions';
 import { allowanceOf } from '../membership/allowance';
+import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
+import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
 import { ownedBy } from './access';
 import { readOwnRequest } from './reading.actions';
 import { followOn } from './reposting.actions';
 import type { RequestRecord } from './requests.repository';
 
-export function postRequest(
+export async function postRequest(
   deps: Dependencies,
   caller: User,
   input: RequestInput,
   attempt?: Attempt,
 ): Promise<OwnRequest> {
+  await countCall(deps, ACCOUNT_LIMITS.requests, caller.id);
   const placed = withDistrict(input, deps.borders);
   return transact(deps, async (work) => {
     const owner = await lockActor(work, caller);
@@ -71,12 +74,13 @@ export async function openRequest(
   await announceMatches(work, request);
 }
 
-export function editRequest(
+export async function editRequest(
   deps: Dependencies,
   owner: User,
   id: string,
   input: RequestInput,
 ): Promise<OwnRequest> {
+  await countCall(deps, ACCOUNT_LIMITS.requests, owner.id);
   const { autoRepost, repostOf: _fixedAtPosting, ...terms } = withDistrict(input, deps.borders);
   return transact(deps, async (work) => {
     const request = ownedBy(owner, await work.requests.lock(id));

@@ -1,3 +1,4 @@
+import { samplePhoto, uploadForm } from '@naranhi/dev/uploading';
 import { brokerageApi } from '@naranhi/domain/brokerage/api';
 import { HOUR } from '@naranhi/domain/common/time';
 import { requestsApi } from '@naranhi/domain/requests/api';
@@ -67,6 +68,14 @@ test('an account can write to staff only so often in an hour', async () => {
   const writing = client.call(brokerageApi.write, { id, body: { side: 'owner', body: 'Hello?' } });
 
   expect(await refusalOf(writing)).toMatchObject(TOO_MANY);
+});
+
+test('an account can upload only so many images in an hour', async () => {
+  const author = await consumerWhoUsedUp(ACCOUNT_LIMITS.uploads);
+
+  const reply = await author.http.post('/uploads', uploadForm('post', await samplePhoto()));
+
+  expect(reply.status).toBe(429);
 });
 
 test('a limit lifts after its hour', async () => {
