@@ -84,6 +84,16 @@ test('a complex that is not listed can be pinned right beside one that is', asyn
   expect(screen.getByLabelText(/새봄나란히 · 서울특별시 강남구$/)).toBeVisible();
 });
 
+test('a seller who searches for a district is told to tap the complex', async () => {
+  await openForm('Sell apartment');
+  await tap('Search for a complex');
+  await type('Address search', 'gangnam');
+
+  await tap(/^강남구/);
+
+  expect(await screen.findByText('Tap the map where the complex stands.')).toBeVisible();
+});
+
 test('a tap outside Seoul is refused', async () => {
   await openForm('Sell apartment');
 

@@ -18,6 +18,7 @@ import { showToast } from '../../utils/toast';
 import { Input } from '../form/Input';
 import { MapButton } from '../map/MapButton';
 import { MapFrame } from '../map/MapFrame';
+import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { PlaceSearchButton } from './PlaceSearchButton';
@@ -37,7 +38,9 @@ export function PlacePicker({ purpose, place, radiusKm, onChange }: Props): Reac
   const { focus, lookAt, lookAtDevice } = useMapFocus(scene.focus);
   const [isSearching, setIsSearching] = useState(false);
   const [nameAwaitingPin, setNameAwaitingPin] = useState<string>();
+  const [isShowingArea, setIsShowingArea] = useState(false);
   const typedName = purpose === 'sell' && place ? unlistedNameOf(place) : nameAwaitingPin;
+  const awaitsTap = isShowingArea || (typedName !== undefined && !place);
 
   function placeAt(point: Point): PickedPlace | null {
     if (purpose === 'find') return pickCentreAt(gazetteer, point);
@@ -47,13 +50,16 @@ export function PlacePicker({ purpose, place, radiusKm, onChange }: Props): Reac
 
   function pickOnMap(lat: number, lng: number): void {
     const picked = placeAt({ lat: toNearestMetre(lat), lng: toNearestMetre(lng) });
-    if (picked) onChange(picked);
-    else showToast(explain(reason('outside_seoul')), 'error');
+    if (!picked) return showToast(explain(reason('outside_seoul')), 'error');
+    setIsShowingArea(false);
+    onChange(picked);
   }
 
   function pickFromSearch(found: Place): void {
     // A seller needs a building, so a district or a station only shows where to tap.
-    if (purpose === 'sell' && found.kind !== 'complex') lookAt(found);
+    const needsTap = purpose === 'sell' && found.kind !== 'complex';
+    setIsShowingArea(needsTap);
+    if (needsTap) lookAt(found);
     else onChange(pickPlace(found));
   }
 
@@ -73,7 +79,11 @@ export function PlacePicker({ purpose, place, radiusKm, onChange }: Props): Reac
         place={place}
         onPress={() => setIsSearching(true)}
       />
-      <Text step="caption">{t(`places.hints.${typedName ? 'pin' : purpose}`)}</Text>
+      {awaitsTap ? (
+        <Notice icon="gesture-tap">{t('places.hints.pin')}</Notice>
+      ) : (
+        <Text step="caption">{t(`places.hints.${purpose}`)}</Text>
+      )}
       <MapFrame {...scene} focus={focus} onPick={pickOnMap}>
         <MapButton icon="crosshairs-gps" label={t('places.myLocation')} onPress={centreOnDevice} />
       </MapFrame>
