@@ -8,7 +8,10 @@ body,
 
 #app {
   display: flex;
-  /* Korean breaks between words, as the app's Text has it do on both phones. */
+}
+
+/* Korean breaks between words, as the app's Text has it do on both phones. */
+body {
   word-break: keep-all;
 }
 
