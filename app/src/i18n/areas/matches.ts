@@ -51,7 +51,7 @@ export const matches = strings({
       title: '이런 집을 찾는 사람',
       count_zero: '아직 없어요',
       count_other: '내 집과 조건이 맞는 요청 {{count}}개',
-      intro: '내 집이 조건에 모두 맞는 요청이에요. 눌러서 직접 제안해 보세요.',
+      intro: '내 집과 조건이 모두 맞는 요청이에요. 눌러서 직접 제안해 보세요.',
       none: '이런 집을 찾는 사람이 아직 없어요',
       noneDetail: '조건이 맞는 요청이 올라오면 여기에 보여요.',
     },
