@@ -1,6 +1,7 @@
 import type { SignUpInput } from '@naranhi/domain/accounts/account';
 import { accountsApi, authApi } from '@naranhi/domain/accounts/api';
 import type { ContactInput } from '@naranhi/domain/accounts/contact';
+import { Refusal } from '@naranhi/domain/api/refusal';
 import type { Language } from '@naranhi/domain/common/language';
 
 import { call, refreshTokens } from '../api/client';
@@ -36,11 +37,18 @@ async function clearPersonalData(): Promise<void> {
   await Promise.all([clearCache(), device().notifications.clear()]);
 }
 
-export function sendCode(
+/** Someone who went back, or restarted the app, carries on with the code that they were just sent. */
+export async function sendCode(
   contact: ContactInput,
   language: Language,
 ): Promise<{ resendAfterSeconds: number }> {
-  return call(authApi.sendCode, { body: { ...contact, language } });
+  try {
+    return await call(authApi.sendCode, { body: { ...contact, language } });
+  } catch (failure) {
+    const wasJustSent = failure instanceof Refusal && failure.code === 'code_just_sent';
+    if (!wasJustSent) throw failure;
+    return { resendAfterSeconds: Number(failure.values?.seconds) };
+  }
 }
 
 export async function signIn(body: ContactInput & { code: string }): Promise<void> {

@@ -52,6 +52,17 @@ test('the last digit of the right code opens the app', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+test('someone who goes back and asks again can use the code that was just sent', async () => {
+  await openApp();
+  const code = await askForCode(await market.person('consumer'));
+
+  await tap('Back');
+  await tap('Send code');
+  await type('Code', code);
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
 test('signing in puts the tokens in the keychain', async () => {
   const { keychain } = await signIn();
   await screen.findByRole('tab', { name: 'Home' });

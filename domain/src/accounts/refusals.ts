@@ -1,6 +1,7 @@
 import { forbidden, invalid, stale } from '../api/refusalKinds';
 
 export const accountRefusals = {
+  code_just_sent: { status: 429, message: 'A code was just sent. Ask again in {{seconds}} s.' },
   code_not_sent: { status: 503, message: 'We could not send the code. Try again.' },
 
   sign_up_unfinished: forbidden('Finish signing up first.'),

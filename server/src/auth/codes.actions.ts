@@ -7,7 +7,7 @@ import type { Language } from '@naranhi/domain/common/language';
 import { after, HOUR, MINUTE } from '@naranhi/domain/common/time';
 
 import type { Core, Dependencies } from '../dependencies';
-import { countCall, type RateLimit, tooManyCalls } from '../rateLimits/rateLimits.actions';
+import { countCall, type RateLimit, secondsToWait } from '../rateLimits/rateLimits.actions';
 import { transact } from '../work';
 import { codeMessage } from './codeMessage';
 import type { CodeRecord } from './codes.repository';
@@ -42,7 +42,9 @@ async function storeCode(deps: Dependencies, contact: string, code: CodeRecord):
   const { codes } = deps.database;
   const tooRecent = after(code.sentAt, -CODE_RESEND_DELAY);
   const waitFor = ({ sentAt }: CodeRecord): Refusal =>
-    tooManyCalls(code.sentAt, after(sentAt, CODE_RESEND_DELAY));
+    new Refusal('code_just_sent', {
+      seconds: secondsToWait(code.sentAt, after(sentAt, CODE_RESEND_DELAY)),
+    });
 
   // Asking too soon sends nothing, so it must not use up the contact's codes for the hour.
   const last = await codes.lock(code.contactHash);

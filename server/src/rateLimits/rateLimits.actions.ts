@@ -15,12 +15,13 @@ export async function countCall(deps: Dependencies, limit: RateLimit, by: string
   // Hashed, so that the table holds no contact or address.
   const key = deps.secrets.hash(`${limit.name}:${by}`);
   const { calls, resetsAt } = await deps.database.rateLimits.count(key, now, after(now, limit.per));
-  if (calls > limit.calls) throw tooManyCalls(now, resetsAt);
+  if (calls > limit.calls) {
+    throw new Refusal('too_many_calls', { seconds: secondsToWait(now, resetsAt) });
+  }
 }
 
-export function tooManyCalls(now: Instant, retryAt: Instant): Refusal {
-  const seconds = Math.ceil(millisecondsBetween(now, retryAt) / SECOND);
-  return new Refusal('too_many_calls', { seconds });
+export function secondsToWait(now: Instant, retryAt: Instant): number {
+  return Math.ceil(millisecondsBetween(now, retryAt) / SECOND);
 }
 
 export function forgetOldCalls({ database, clock }: Core): Promise<void> {

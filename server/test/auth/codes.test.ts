@@ -82,7 +82,7 @@ test('a code ends after ten minutes', async () => {
 test('a code cannot be resent within a minute', async () => {
   await ask();
 
-  expect(await refusalOf(ask())).toMatchObject({ status: 429, code: 'too_many_calls' });
+  expect(await refusalOf(ask())).toMatchObject({ status: 429, code: 'code_just_sent' });
 });
 
 test('a new code ends the old one', async () => {

@@ -1,6 +1,7 @@
 import type { accountRefusals } from '@naranhi/domain/accounts/refusals';
 
 export const accounts: Record<keyof typeof accountRefusals, string> = {
+  code_just_sent: '인증번호를 방금 보냈어요. {{seconds}}초 뒤에 다시 받을 수 있어요.',
   code_not_sent: '인증번호를 보내지 못했어요. 다시 시도해 주세요.',
   sign_up_unfinished: '먼저 가입을 마쳐 주세요.',
   account_suspended: '이용이 정지된 계정이에요.',
