@@ -81,7 +81,7 @@ const INNER_SCREENS = {
     way: ['button', /Brokerage tracker/],
     calls: ['/brokerage-cases/:id'],
     cached: ['"case"'],
-    shows: ['The deal was completed on'],
+    shows: ['The deal is completed'],
   },
 };
 
