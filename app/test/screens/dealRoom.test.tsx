@@ -1,6 +1,6 @@
 import { dealsApi } from '@naranhi/domain/deals/api';
 import { activeDeal } from '@naranhi/domain/test/steps';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { market } from '../support/market';
@@ -22,6 +22,15 @@ test('what is written reaches the other party', async () => {
   await waitFor(async () =>
     expect(await sender.call(dealsApi.read, { id: deal.id })).toMatchObject({ unreadCount: 1 }),
   );
+});
+
+test('a message shows as sending from its first moment, and not as "not sent"', async () => {
+  await openDealRoom();
+  await type('Write a message', 'Could I come on Saturday?');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  expect(screen.getByText('Sending…')).toBeVisible();
 });
 
 test('the call button dials the other party', async () => {

@@ -1,8 +1,11 @@
 import type { Message } from './message';
 
-/** Messages arrive twice and out of order, so a thread is always rebuilt by their numbers. */
+/**
+ * Messages arrive twice and out of order, so a thread is always rebuilt by their numbers.
+ * It keeps the copy that it has, so that a second arrival changes nothing.
+ */
 export function mergeMessages(thread: Message[], arrivals: Message[]): Message[] {
-  const bySeq = new Map([...thread, ...arrivals].map((message) => [message.seq, message]));
+  const bySeq = new Map([...arrivals, ...thread].map((message) => [message.seq, message]));
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
 

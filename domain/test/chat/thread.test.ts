@@ -14,6 +14,12 @@ test('however messages arrive, the thread holds each once and in order', () => {
   );
 });
 
+test('a message that arrives again leaves the thread as it was', () => {
+  const thread = [{ seq: 1, dealId: 'only the event names it' }];
+
+  expect(mergeMessages(thread, threadOf([1]))).toEqual(thread);
+});
+
 test.each([
   [[], undefined],
   [[1, 2, 3], 3],

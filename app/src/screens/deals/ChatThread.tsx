@@ -61,7 +61,6 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
         />
       )}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponentStyle={styles.unsent}
       ListHeaderComponent={<Unsent chatId={chatId} onWritten={showNewest} />}
       ListFooterComponent={top()}
       onEndReached={earlier.press}
@@ -80,7 +79,12 @@ function Unsent({ chatId, onWritten }: { chatId: string; onWritten(): void }): R
   useEffect(() => {
     if (justWritten) onWritten();
   }, [justWritten, onWritten]);
-  return <UnsentRows outbox={outbox} />;
+  return (
+    <>
+      {outbox.waiting.length > 0 && <Gap />}
+      <UnsentRows outbox={outbox} />
+    </>
+  );
 }
 
 const Gap = memo(function Gap(): ReactElement {
@@ -88,7 +92,6 @@ const Gap = memo(function Gap(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  thread: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+  thread: { paddingHorizontal: GUTTER, paddingVertical: 12 },
   gap: { height: 12 },
-  unsent: { paddingVertical: 8 },
 });
