@@ -21,7 +21,7 @@ export interface Words extends DateWords {
   explain(failure: unknown): string;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 const made: Partial<Record<Language, Words>> = {};
 

@@ -43,6 +43,7 @@ export function TableCell({ request, row, cell, width, onExplain }: Props): Reac
         adjustsFontSizeToFit={isAmount}
         style={[
           !fact && styles.absent,
+          fact?.isProse && styles.prose,
           isBest && styles.best,
           fact?.figure && styles.explained,
           fact && !isStanding(offer) && styles.withdrawn,
@@ -93,7 +94,8 @@ function describeStanding(
 ): string | undefined {
   const { offer, fact, distanceKrw } = cell;
   if (distanceKrw === null) return undefined;
-  if (distanceKrw > 0) return `+${won(distanceKrw)}`;
+  // Beside a best value of nothing, the distance would only repeat the amount.
+  if (distanceKrw > 0) return distanceKrw === fact?.amountKrw ? undefined : `+${won(distanceKrw)}`;
   if (distanceKrw < 0) return won(distanceKrw);
   // An agent's commission is the lowest only among agents, since a direct bid has none.
   const isAgents = isEstimate(request, offer);
@@ -104,6 +106,8 @@ function describeStanding(
 const styles = StyleSheet.create({
   cell: { justifyContent: 'flex-start', gap: 2 },
   absent: { color: colors.quiet },
+  // Or one sender's sentence would read on into the next one's.
+  prose: { paddingRight: 8 },
   best: { color: colors.onSuccess },
   explained: {
     textDecorationLine: 'underline',

@@ -8,6 +8,8 @@ export const COLUMN_GAP = 8;
 const NARROWEST = 100;
 /** The share of a column left showing at the screen's edge, to say that there is more. */
 const PEEK = 0.35;
+/** In points. That share shrinks to this before a whole column is given up. */
+const LEAST_PEEK = 20;
 
 /**
  * The columns share the screen where their longest amount fits. Otherwise they are made wide
@@ -31,7 +33,7 @@ export function columnWidthFor(
   if (shared >= needed) return Math.floor(shared);
 
   const room = screen.width - GUTTER;
-  const wholeColumns = Math.max(1, Math.floor(room / (needed + COLUMN_GAP) - PEEK));
+  const wholeColumns = Math.max(1, Math.floor((room - LEAST_PEEK) / (needed + COLUMN_GAP)));
   return Math.ceil(Math.max(needed, room / (wholeColumns + PEEK) - COLUMN_GAP));
 }
 
@@ -53,6 +55,6 @@ function widthOf(amount: string): number {
 }
 
 function emsOf(character: string): number {
-  if (/[, ]/.test(character)) return 0.3;
+  if (/[,\s]/.test(character)) return 0.3;
   return /\w/.test(character) ? 0.6 : 1;
 }
