@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@naranhi/domain/common/time';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /**
  * Starts the key of every query about the user's own affairs. These are fetched again after any
@@ -23,12 +23,19 @@ export const queryClient = new QueryClient({
   },
 });
 
-export function refreshMine(): void {
-  void fetchMineAgain();
+/** Brings every query whose key starts with `queryKey` up to date with a change just made. */
+export async function fetchAgain(queryKey: QueryKey): Promise<void> {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  // TanStack Query does not restart a first load, although its reply may be older than the change.
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
-function fetchMineAgain(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [MINE] });
+export function refreshMine(): void {
+  void fetchAgain([MINE]);
 }
 
 let hasNews = false;
@@ -42,7 +49,7 @@ export async function refreshMineOnNews(): Promise<void> {
   while (hasNews) {
     await new Promise<void>((resume) => setTimeout(resume, GATHERING_TIME));
     hasNews = false;
-    await fetchMineAgain();
+    await fetchAgain([MINE]);
   }
   isCatchingUp = false;
 }

@@ -2,7 +2,7 @@ import type { Page } from '@naranhi/domain/api/page';
 import type { Post } from '@naranhi/domain/community/post';
 import type { InfiniteData } from '@tanstack/react-query';
 
-import { queryClient } from './cache';
+import { fetchAgain, queryClient } from './cache';
 
 /** Starts the key of every list of posts. */
 export const POST_LISTS = 'posts';
@@ -25,5 +25,5 @@ export function replaceListedPost(id: string, post: Post | null): void {
 /** Lists that are off screen are dropped, or a blocked author's posts would flash up in them. */
 export function refreshPostLists(): void {
   queryClient.removeQueries({ ...ALL_LISTS, type: 'inactive' });
-  void queryClient.invalidateQueries(ALL_LISTS);
+  void fetchAgain([POST_LISTS]);
 }

@@ -3,7 +3,7 @@ import { completeUpTo, mergeMessages } from '@naranhi/domain/chat/thread';
 import { notifyManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryClient } from '../api/cache';
+import { fetchAgain, queryClient } from '../api/cache';
 import {
   fetchMessagesAfter,
   fetchMessagesBefore,
@@ -39,12 +39,12 @@ export function addToThread(chatId: string, arrivals: Message[]): Message[] {
 export function receiveMessage(message: Message): void {
   const thread = addToThread(message.chatId, [message]);
   const hasGap = completeUpTo(thread) !== thread.at(-1)?.seq;
-  if (hasGap) void queryClient.invalidateQueries({ queryKey: keyOf(message.chatId) });
+  if (hasGap) void fetchAgain(keyOf(message.chatId));
   if (message.senderId !== useSessionStore.getState().session?.userId) refreshUnreadCounts();
 }
 
 function refreshUnreadCounts(): void {
-  void queryClient.invalidateQueries({ queryKey: MY_DEALS });
+  void fetchAgain(MY_DEALS);
 }
 
 async function catchUp(chatId: string, signal: AbortSignal): Promise<Message[]> {
@@ -73,7 +73,7 @@ export function useThread(chatId: string): Thread {
   const seqToMark = last?.senderId === userId ? undefined : last?.seq;
   const isInView = useIsInView();
 
-  // Joining comes first, so that nothing falls between the fetch and the live events.
+  // If joining fails, the connection is gone again, and the next one catches up.
   useOnConnect(() =>
     joinChat(chatId).then(
       () => messages.refetch(),

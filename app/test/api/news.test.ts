@@ -5,6 +5,7 @@ import { MINE, queryClient, refreshMineOnNews } from '../../src/api/cache';
 
 let answer;
 const fetchMine = jest.fn(() => new Promise((resolve) => (answer = () => resolve('fresh'))));
+const DEALS = { queryKey: [MINE, 'deals'], queryFn: fetchMine };
 const aMinutePasses = () => jest.advanceTimersByTimeAsync(MINUTE);
 
 function newsArrives(count) {
@@ -15,8 +16,7 @@ function newsArrives(count) {
 beforeEach(() => {
   jest.useFakeTimers();
   fetchMine.mockClear();
-  const onScreen = { queryKey: [MINE, 'deals'], queryFn: fetchMine, initialData: 'cached' };
-  new QueryObserver(queryClient, onScreen).subscribe(() => {});
+  new QueryObserver(queryClient, { ...DEALS, initialData: 'cached' }).subscribe(() => {});
 });
 
 afterEach(async () => {
@@ -42,6 +42,17 @@ test('news starts no refresh while one is under way', async () => {
 test('news that came during a refresh gets one more after it', async () => {
   await newsArrives(1);
   await newsArrives(50);
+
+  answer();
+  await aMinutePasses();
+
+  expect(fetchMine).toHaveBeenCalledTimes(2);
+});
+
+test('news that comes while a screen first loads is fetched after that load', async () => {
+  queryClient.clear();
+  new QueryObserver(queryClient, DEALS).subscribe(() => {});
+  await newsArrives(1);
 
   answer();
   await aMinutePasses();
