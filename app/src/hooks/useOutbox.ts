@@ -34,12 +34,10 @@ export function sendThroughOutbox(chatId: string, body: string): void {
   deliver(message).catch(leaveUnsent);
 }
 
-/** Sends whatever is waiting, in order, each time the socket connects. */
+/** All that is waiting goes at once, so that no new message overtakes it. The server keeps the order. */
 export function useResendOnConnect(): void {
-  useOnConnect(async () => {
-    for (const message of useUnsentStore.getState().messages) {
-      await deliver(message).catch(leaveUnsent);
-    }
+  useOnConnect(() => {
+    for (const message of useUnsentStore.getState().messages) deliver(message).catch(leaveUnsent);
   });
 }
 
