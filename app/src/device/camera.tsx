@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactElement, type Ref, useImperativeHandle } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
   CommonResolutions,
@@ -22,8 +22,6 @@ export interface ViewfinderProps {
 export interface Camera {
   /** The system asks only until it has had an answer, and repeats that answer from then on. */
   askPermission(): Promise<boolean>;
-  /** Opens the page where a denied permission can be given after all. */
-  openSettings(): Promise<void>;
   /** Fills its parent with what the back camera sees, for as long as it is mounted. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }
@@ -57,6 +55,5 @@ function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactElement {
 
 export const camera: Camera = {
   askPermission: () => VisionCamera.requestCameraPermission(),
-  openSettings: () => Linking.openSettings(),
   Viewfinder,
 };

@@ -10,6 +10,5 @@ function Viewfinder({ ref, onReady }) {
 
 export const fakeCamera = ({ isAllowed = true } = {}) => ({
   askPermission: async () => isAllowed,
-  openSettings: jest.fn(async () => {}),
   Viewfinder,
 });

@@ -32,6 +32,5 @@ export const camera: Camera = {
     const { state } = await navigator.permissions.query({ name: 'camera' });
     return state !== 'denied';
   },
-  openSettings: async () => window.alert('A phone would open its settings for Naranhi.'),
   Viewfinder,
 };

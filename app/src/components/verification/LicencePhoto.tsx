@@ -12,6 +12,7 @@ import { DropZone } from '../photos/DropZone';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
+import { PermissionDenied } from '../ui/PermissionDenied';
 import { Row, Stack } from '../ui/Stack';
 
 interface Props {
@@ -89,15 +90,7 @@ export function LicencePhoto({ photo, onChange }: Props): ReactElement {
       </Row>
       {camera === 'failed' && <Notice isFailure>{t('verification.cameraFailed')}</Notice>}
       {camera === 'denied' && (
-        <>
-          <Notice icon="camera-off-outline">{t('verification.cameraDenied')}</Notice>
-          <Button
-            look="outlined"
-            size="small"
-            label={t('verification.openSettings')}
-            onPress={() => device().camera.openSettings()}
-          />
-        </>
+        <PermissionDenied icon="camera-off-outline" message={t('verification.cameraDenied')} />
       )}
       {camera === 'open' && (
         <CameraLightbox

@@ -46,7 +46,6 @@ export const verification = strings({
     cameraDenied:
       'Naranhi is not allowed to use the camera. Choose a photo instead, or allow the camera in Settings.',
     cameraFailed: 'The camera did not work. Try again, or choose a photo instead.',
-    openSettings: 'Open Settings',
     businessName: 'Business name',
     registrationNumber: 'Registration number',
     registrationNumberHelp: 'Exactly as it is on the document.',
@@ -115,7 +114,6 @@ export const verification = strings({
     cameraHint: '서류 전체가 보이게 찍어 주세요',
     cameraDenied: '카메라 권한이 꺼져 있어요. 앨범에서 고르거나 설정에서 카메라를 허용해 주세요.',
     cameraFailed: '카메라가 작동하지 않았어요. 다시 시도하거나 앨범에서 골라 주세요.',
-    openSettings: '설정 열기',
     businessName: '상호',
     registrationNumber: '등록번호',
     registrationNumberHelp: '서류에 적힌 그대로 입력해 주세요.',

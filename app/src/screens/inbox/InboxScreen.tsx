@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { NotificationCard } from '../../components/inbox/NotificationCard';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PushedHeader } from '../../components/ui/Headers';
-import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
+import { PermissionDenied } from '../../components/ui/PermissionDenied';
 import { Screen } from '../../components/ui/Screen';
-import { Stack } from '../../components/ui/Stack';
 import { useInbox } from '../../hooks/useInbox';
 import { useAreNotificationsOff } from '../../hooks/useLocalNotifications';
 import { useNow } from '../../hooks/useNow';
@@ -26,7 +23,9 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
     <Screen header={<PushedHeader title={t('inbox.title')} />}>
       <PagedList
         pages={notifications}
-        header={areOff ? <TurnOnInSettings /> : undefined}
+        header={
+          areOff ? <PermissionDenied icon="bell-off-outline" message={t('inbox.off')} /> : undefined
+        }
         renderItem={(notification) => (
           <NotificationCard
             notification={notification}
@@ -44,20 +43,5 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
         }
       />
     </Screen>
-  );
-}
-
-function TurnOnInSettings(): ReactElement {
-  const { t } = useWords();
-  return (
-    <Stack gap={8}>
-      <Notice icon="bell-off-outline">{t('inbox.off')}</Notice>
-      <Button
-        look="outlined"
-        size="small"
-        label={t('inbox.openSettings')}
-        onPress={() => Linking.openSettings()}
-      />
-    </Stack>
   );
 }
