@@ -10,7 +10,13 @@ import { clearCache, restoreCache } from '../api/storedCache';
 import { device } from '../config/runtime';
 import { clearPersonalStores, restoreStores } from '../stores/persisted';
 import { usePhoneStore } from '../stores/phone.store';
-import { dropTokens, keepTokens, sessionFrom, useSessionStore } from '../stores/session.store';
+import {
+  dataOwnerOf,
+  dropTokens,
+  keepTokens,
+  sessionFrom,
+  useSessionStore,
+} from '../stores/session.store';
 
 /** Needs no network, so that the app opens offline. */
 export async function restoreSession(): Promise<void> {
@@ -21,7 +27,7 @@ export async function restoreSession(): Promise<void> {
     restoreCache(),
   ]);
   const session = stored.status === 'fulfilled' && stored.value ? sessionFrom(stored.value) : null;
-  if (session) await handPhoneTo(session.userId ?? session.id);
+  if (session) await handPhoneTo(dataOwnerOf(session));
   useSessionStore.setState({ isRestored: true, session });
 }
 
@@ -53,8 +59,7 @@ export async function sendCode(
 
 export async function signIn(body: ContactInput & { code: string }): Promise<void> {
   const tokens = await call(authApi.verify, { body });
-  const session = sessionFrom(tokens);
-  await handPhoneTo(session.userId ?? session.id);
+  await handPhoneTo(dataOwnerOf(sessionFrom(tokens)));
   await keepTokens(tokens);
 }
 
@@ -68,7 +73,6 @@ export async function createAccount(body: SignUpInput): Promise<void> {
 /** Takes a token that carries the new role, which opens the main screens. */
 export async function enterWithNewAccount(): Promise<void> {
   await refreshTokens();
-  usePhoneStore.setState({ dataOwnerId: useSessionStore.getState().session?.userId ?? null });
 }
 
 export async function signOut(): Promise<void> {

@@ -5,6 +5,7 @@ import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 
 import { device } from '../config/runtime';
+import { usePhoneStore } from './phone.store';
 
 const REFRESH_MARGIN = 30 * SECOND;
 
@@ -30,8 +31,16 @@ export function sessionFrom(tokens: Tokens, receivedAt?: number): Session {
   return { id: sid, tokens, userId: sub, role, refreshAt: expiresAt - REFRESH_MARGIN };
 }
 
+/** Whose the phone's cache and drafts are. Until sign-up, the session stands for the account. */
+export function dataOwnerOf({ id, userId }: Session): string {
+  return userId ?? id;
+}
+
 export async function keepTokens(tokens: Tokens): Promise<void> {
-  useSessionStore.setState({ session: sessionFrom(tokens, Date.now()) });
+  const session = sessionFrom(tokens, Date.now());
+  // If a sign-up's reply is lost, any later refresh can be the first to name the account.
+  usePhoneStore.setState({ dataOwnerId: dataOwnerOf(session) });
+  useSessionStore.setState({ session });
   await device().keychain.write(tokens);
 }
 

@@ -3,8 +3,11 @@ import { randomInt } from 'node:crypto';
 import { clientOf } from '@naranhi/dev/client';
 import { authApi } from '@naranhi/domain/accounts/api';
 import { post } from '@naranhi/domain/test/steps';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { refreshTokens } from '../../src/api/client';
+import { createAccount, restoreSession } from '../../src/services/session.service';
 import { fakeCamera } from '../fakes/camera';
 import { market } from '../support/market';
 import { openApp, tap, type } from '../support/openApp';
@@ -62,6 +65,20 @@ describe('signing up', () => {
 
     expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('강변모바일');
   });
+
+  test('whose reply was lost costs no draft at the next start', async () => {
+    await openApp(await newcomer());
+    await createAccount({ displayName: '김민지', role: 'consumer', acceptedTerms: true });
+    await act(refreshTokens);
+    await tap('Moving');
+    await type('Conditions', 'One piano');
+    await tap('Back');
+
+    await act(restoreSession);
+
+    await tap('Moving');
+    expect(await screen.findByLabelText('Conditions')).toHaveDisplayValue('One piano');
+  });
 });
 
 describe('applying for verification', () => {
@@ -100,13 +117,12 @@ describe('applying for verification', () => {
   });
 
   test('offers the way to Settings when the camera is denied', async () => {
-    const camera = fakeCamera({ isAllowed: false });
-    await openApplication({ camera });
+    await openApplication({ camera: fakeCamera({ isAllowed: false }) });
     await tap('Camera');
 
     await tap('Open Settings');
 
-    expect(camera.openSettings).toHaveBeenCalled();
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 });
 
