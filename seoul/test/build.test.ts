@@ -23,10 +23,15 @@ test('the build names the folder that it used', async () => {
   expect(lines[0]).toBe(`Seoul data: ${folder}`);
 });
 
-test('a build from the sample says so, and marks its output', async () => {
-  const { lines, outputFolder } = await build(SAMPLE_FOLDER);
+test('a build from the sample says so', async () => {
+  const { lines } = await build(SAMPLE_FOLDER);
 
   expect(lines[0]).toBe('Seoul data: the sample (model-written and approximate)');
+});
+
+test('a build from the sample marks its output', async () => {
+  const { outputFolder } = await build(SAMPLE_FOLDER);
+
   expect(gazetteerIn(outputFolder).isSample).toBe(true);
 });
 

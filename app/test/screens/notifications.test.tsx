@@ -54,10 +54,15 @@ test('a tap that starts the app opens its screen', async () => {
   expect(await screen.findByText(offer.alias)).toBeVisible();
 });
 
-test('permission is asked on first waiting for offers, not at launch', async () => {
+test('permission is not asked at launch', async () => {
+  const notifications = await openConnected(await market.person('consumer'));
+
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('permission is asked on first waiting for offers', async () => {
   const { owner } = await requestWithOffers(market);
   const notifications = await openConnected(owner);
-  expect(notifications.requestPermission).not.toHaveBeenCalled();
 
   await tap(/Galaxy S26/);
 

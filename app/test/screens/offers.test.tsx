@@ -164,17 +164,27 @@ describe('a price that seems to lack its unit', () => {
   });
 });
 
-test('a filter narrows Browse, and is counted on its button', async () => {
-  await requestWithOffers(market, { offers: [] });
-  await openApp(await market.person('phone_seller'));
-  await tap('Browse', 'tab');
-  await tap('Filters');
+describe('a filter', () => {
+  async function filterByAnotherModel() {
+    await requestWithOffers(market, { offers: [] });
+    await openApp(await market.person('phone_seller'));
+    await tap('Browse', 'tab');
+    await tap('Filters');
+    await type('Model', 'Nokia 3310');
+    await tap('Show requests');
+  }
 
-  await type('Model', 'Nokia 3310');
-  await tap('Show requests');
+  test('narrows Browse', async () => {
+    await filterByAnotherModel();
 
-  expect(await screen.findByText('Nothing fits these filters')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Filters: 1 in use' })).toBeVisible();
+    expect(await screen.findByText('Nothing fits these filters')).toBeVisible();
+  });
+
+  test('is counted on its button', async () => {
+    await filterByAnotherModel();
+
+    expect(await screen.findByRole('button', { name: 'Filters: 1 in use' })).toBeVisible();
+  });
 });
 
 test('a declined offer says why', async () => {
