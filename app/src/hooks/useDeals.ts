@@ -1,7 +1,7 @@
 import type { Deal } from '@naranhi/domain/deals/deal';
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE, queryClient } from '../api/cache';
+import { MINE } from '../api/cache';
 import { findListed } from '../api/lists';
 import {
   cancelDeal,
@@ -10,7 +10,7 @@ import {
   fetchMyDeals,
   selectOffer,
 } from '../services/deals.service';
-import { useChange } from './useChange';
+import { useCachedChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 export const MY_DEALS: QueryKey = [MINE, 'deals'];
@@ -31,19 +31,14 @@ export function useMyDeals(): Pages<Deal> {
   return usePages(MY_DEALS, fetchMyDeals);
 }
 
-/** Caches the new deal, for the deal room that opens next. */
 export function useSelectOffer(): typeof selectOffer {
-  return useChange(async (offerId) => {
-    const deal = await selectOffer(offerId);
-    queryClient.setQueryData(keyOf(deal.id), deal);
-    return deal;
-  });
+  return useCachedChange(selectOffer, keyOf);
 }
 
 export function useCompleteDeal(): typeof completeDeal {
-  return useChange(completeDeal);
+  return useCachedChange(completeDeal, keyOf);
 }
 
 export function useCancelDeal(): typeof cancelDeal {
-  return useChange(cancelDeal);
+  return useCachedChange(cancelDeal, keyOf);
 }

@@ -1,7 +1,7 @@
-import { seoulDay } from '@naranhi/domain/common/time';
 import type { Notice } from '@naranhi/domain/notifications/notification';
 
 import type { Words } from '../i18n/words';
+import { describeVisit } from './describeCase';
 
 export function describeNotice(
   { kind, subject, values = {} }: Notice,
@@ -27,7 +27,7 @@ function word(name: string, value: string | number, words: Words): string {
     case 'date':
       return words.longDay(text);
     case 'at':
-      return `${words.weekday(seoulDay(text))} ${words.time(text)}`;
+      return describeVisit(text, words);
     case 'amount':
       return words.won(Number(value));
     default:

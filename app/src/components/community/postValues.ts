@@ -1,5 +1,7 @@
 import type { Post, PostInput, PostKind, Topic } from '@naranhi/domain/community/post';
 
+import { orAbsent } from '../../utils/typed';
+
 /** What the composer's fields hold. */
 export interface PostValues extends Pick<PostInput, 'title' | 'body' | 'photoUrls'> {
   topic: Topic | null;
@@ -25,8 +27,8 @@ export function valuesOf({ topic, kind, title, body, photoUrls, dealId }: Post):
 export function inputOf({ topic, kind, dealIds, ...written }: PostValues): Partial<PostInput> {
   return {
     ...written,
-    topic: topic ?? undefined,
-    kind: kind ?? undefined,
+    topic: orAbsent(topic),
+    kind: orAbsent(kind),
     dealId: topic && kind === 'review' ? dealIds[topic] : null,
   };
 }

@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../i18n/words';
 import { radius } from '../../theme/shape';
 import { describeRole } from '../../utils/describeRole';
+import { dotted } from '../../utils/dotted';
 import { DecisionButtons } from '../console/DecisionButtons';
 import { Photo } from '../photos/Photo';
 import { PhotoViewer } from '../photos/PhotoViewer';
@@ -41,9 +42,7 @@ export function ApplicationCard({ application, onApprove, onReject }: Props): Re
           <Text selectable step="strong" color="accentText">
             {registrationNumber}
           </Text>
-          <Text step="small">
-            {applicant.displayName} · {describeRole(words, applicant)}
-          </Text>
+          <Text step="small">{dotted(applicant.displayName, describeRole(words, applicant))}</Text>
           <Text step="caption">{words.ago(application.createdAt, now)}</Text>
         </Stack>
       </Row>

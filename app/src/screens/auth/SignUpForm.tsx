@@ -23,6 +23,7 @@ import type { LocalPhoto } from '../../device/photoPicker';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useSignUp } from '../../hooks/useSignUp';
 import { useWords } from '../../i18n/words';
+import { orAbsent } from '../../utils/typed';
 import { ProveContact } from './ProveContact';
 
 interface Values extends Business {
@@ -58,21 +59,14 @@ export function SignUpForm({ proven }: { proven: Omit<Newcomer, 'role'> }): Reac
     initial: BLANK,
     draftKey: 'signUp',
     schema,
-    toInput: ({
-      displayName,
-      role,
-      phone,
-      phoneCode,
-      businessName,
-      registrationNumber,
-      ...rest
-    }) => ({
-      displayName,
-      role,
-      providerCategory: rest.providerCategory ?? undefined,
-      acceptedTerms: coversAll(rest.consents),
+    toInput: ({ phone, phoneCode, businessName, registrationNumber, ...values }) => ({
+      displayName: values.displayName,
+      role: values.role,
+      providerCategory: orAbsent(values.providerCategory),
+      acceptedTerms: coversAll(values.consents),
       ...(needsPhone && { phone, phoneCode }),
-      business: photo && isProfessional(role) ? { businessName, registrationNumber } : undefined,
+      business:
+        photo && isProfessional(values.role) ? { businessName, registrationNumber } : undefined,
     }),
     fieldOf: {
       acceptedTerms: 'consents',

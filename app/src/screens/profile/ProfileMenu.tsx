@@ -9,6 +9,7 @@ import { MenuGroup } from '../../components/profile/MenuGroup';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { useWords } from '../../i18n/words';
 import { chooseLanguage } from '../../stores/phone.store';
+import { dotted } from '../../utils/dotted';
 
 const LEGAL_PAGES = [
   { page: 'terms', icon: 'file-document-outline' },
@@ -61,7 +62,7 @@ export function ProfileMenu({ account }: { account: Account }): ReactElement {
         <MenuRow
           icon="account-edit-outline"
           label={t('profile.names')}
-          detail={`${account.displayName} · ${account.nickname}`}
+          detail={dotted(account.displayName, account.nickname)}
           onPress={() => navigate('EditProfile')}
         />
         <MenuRow
