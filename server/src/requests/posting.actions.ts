@@ -81,9 +81,10 @@ export async function editRequest(
   input: RequestInput,
 ): Promise<OwnRequest> {
   await countCall(deps, ACCOUNT_LIMITS.requests, owner.id);
-  const { autoRepost, repostOf: _fixedAtPosting, ...terms } = withDistrict(input, deps.borders);
   return transact(deps, async (work) => {
     const request = ownedBy(owner, await work.requests.lock(id));
+    const placed = withDistrict(input, deps.borders, request.terms);
+    const { autoRepost, repostOf: _fixedAtPosting, ...terms } = placed;
     enforce(refusalToEdit(request, work.now));
     enforce(refusalOfPastDate(terms, work.now));
     enforce(refusalOfNewCategory(request.terms, terms));

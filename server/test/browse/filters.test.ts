@@ -95,6 +95,16 @@ describe('a request that names no district', () => {
   });
 });
 
+test('an edit that moves the pin does not carry the old district along', async () => {
+  const owner = await market.person('consumer');
+  const { id } = await post(owner, sellRequest({ district: '송파구' }));
+
+  const body = sellRequest({ ...MAPO, district: '송파구' });
+  const { aptFields } = await owner.call(requestsApi.edit, { id, body });
+
+  expect(aptFields.district).toBe('마포구');
+});
+
 test("a filter does not open another role's category", async () => {
   expect(await foundBy('agent', { category: 'phone' })).toEqual([]);
 });
