@@ -4,9 +4,15 @@ import { accountCommands } from '../accounts/accounts.commands';
 import type { Core } from '../dependencies';
 import { membershipCommands } from '../membership/membership.commands';
 import { settingsCommands } from '../settings/settings.commands';
+import { verificationCommands } from '../verification/verification.commands';
 import { type Command, CommandError } from './command';
 
-const COMMANDS: Command[] = [...accountCommands, ...membershipCommands, ...settingsCommands];
+const COMMANDS: Command[] = [
+  ...accountCommands,
+  ...verificationCommands,
+  ...membershipCommands,
+  ...settingsCommands,
+];
 
 export async function runCommand(
   core: Core,
