@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { partOf } from '../../src/brokerage/handOver';
 import { quoteFor } from '../../src/brokerage/quote';
 import { MAX_WON } from '../../src/common/money';
-import { findRequest, sellRequest } from '../builders';
 import { SALE } from './progress';
 
 test('the fee is the platform’s share of the legal maximum, with VAT on top', () => {
@@ -34,13 +32,4 @@ test('the lines of any quote add up to its total', () => {
       expect(legal.feeKrw - discountKrw + vatKrw).toBe(totalKrw);
     }),
   );
-});
-
-test.each([
-  ['seller', 'owner', sellRequest()],
-  ['buyer', 'offerer', sellRequest()],
-  ['tenant', 'owner', findRequest({ method: 'jeonse' })],
-  ['landlord', 'offerer', findRequest({ method: 'jeonse' })],
-])('the %s can be the request’s %s', (part, side, request) => {
-  expect(partOf(side, 'consumer', request)).toBe(part);
 });

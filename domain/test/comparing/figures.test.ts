@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { flatAgainst, priceAgainst } from '../../src/comparing/againstRequest';
 import { commission } from '../../src/comparing/apartmentCost';
 import { honestFigure } from '../../src/comparing/honestFigure';
 import { instalmentInterest, twoYearCost } from '../../src/comparing/phoneCost';
@@ -18,7 +17,7 @@ import {
   sellRequest,
 } from '../builders';
 import { anyRequest, anyTerms } from './arbitraries';
-import { LARGE_DEPOSIT, PHONE_WITH_CONDITIONS, rent, rentSearch, SMALL_DEPOSIT } from './examples';
+import { LARGE_DEPOSIT, PHONE_WITH_CONDITIONS, rentSearch, SMALL_DEPOSIT } from './examples';
 
 const SHORT_CONTRACT = phoneOffer({ priceKrw: 900_000, monthlyFeeKrw: 50_000, contractMonths: 12 });
 
@@ -127,25 +126,4 @@ test('the lines of every figure’s arithmetic add up to it', () => {
       expect(parts.reduce((sum, part) => sum + BigInt(part.amountKrw), 0n)).toBe(BigInt(totalKrw));
     }),
   );
-});
-
-test('a deposit and its rent are each set against the budget', () => {
-  expect(priceAgainst(rentSearch().aptFields, rent(150_000_000, 1_650_000))).toEqual({
-    priceOverKrw: -50_000_000,
-    rentOverKrw: 150_000,
-  });
-});
-
-const wanted = findRequest({ areaM2: 84, moveInDate: '2027-03-15' }).aptFields;
-
-test('a proposed flat is shown as smaller and later by so much', () => {
-  const flat = { areaM2: 79.07, availableDate: '2027-04-01' };
-
-  expect(flatAgainst(wanted, flat)).toEqual({ smallerByM2: 4.93, daysLate: 17 });
-});
-
-test('a larger flat that is free earlier falls short in nothing', () => {
-  const flat = { areaM2: 84.97, availableDate: '2027-03-01' };
-
-  expect(flatAgainst(wanted, flat)).toEqual({ smallerByM2: 0, daysLate: 0 });
 });

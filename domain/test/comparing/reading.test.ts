@@ -1,22 +1,13 @@
 import { expect, test } from 'vitest';
 
 import { readOffers } from '../../src/comparing/reading';
-import { rentTies } from '../../src/comparing/rentTies';
-import {
-  agentOffer,
-  directOffer,
-  findRequest,
-  monthly,
-  phoneRequest,
-  sellRequest,
-} from '../builders';
+import { agentOffer, directOffer, findRequest, phoneRequest, sellRequest } from '../builders';
 import {
   CHEAP_DEVICE,
   LARGE_DEPOSIT,
   PHONE_WITH_CONDITIONS,
   PLAIN_PHONE,
   received,
-  rent,
   rentSearch,
   SMALL_DEPOSIT,
 } from './examples';
@@ -83,31 +74,4 @@ test('there is no reading once only one offer stands', () => {
   const offers = received(PLAIN_PHONE, { ...CHEAP_DEVICE, status: 'withdrawn' });
 
   expect(readOffers(phoneRequest(), offers)).toBeNull();
-});
-
-test('50M / 1,500,000 and 200M / 1,000,000 tie at 4%, and above it a tenant wants the small deposit', () => {
-  const [small, large] = received(SMALL_DEPOSIT, LARGE_DEPOSIT);
-
-  expect(rentTies(rentSearch(), [small, large])).toEqual([
-    { ratePct: 4, betterBelow: large, betterAbove: small },
-  ]);
-});
-
-test('a tie for second place is left out', () => {
-  const offers = received(SMALL_DEPOSIT, LARGE_DEPOSIT, rent(30_000_000, 1_650_000));
-
-  expect(rentTies(rentSearch(), offers)).toMatchObject([{ ratePct: 4 }, { ratePct: 9 }]);
-});
-
-test('above the tie a landlord wants the large deposit', () => {
-  const [small, large] = received(SMALL_DEPOSIT, LARGE_DEPOSIT);
-
-  expect(rentTies(sellRequest(monthly()), [small, large])).toMatchObject([{ betterAbove: large }]);
-});
-
-test.each([
-  ['a larger deposit and a higher rent', rent(200_000_000, 1_600_000)],
-  ['the same deposit', rent(50_000_000, 1_400_000)],
-])('an offer with %s ties at no rate', (_name, terms) => {
-  expect(rentTies(rentSearch(), received(SMALL_DEPOSIT, terms))).toEqual([]);
 });

@@ -127,14 +127,17 @@ describe('the fee', () => {
 describe('going back', () => {
   const unsign = ({ staff, id }) => move(staff, id, 'contract', 'visit', { reason: 'Wrong case' });
 
-  test('to visit drops the contract’s date and price', async () => {
+  test('to visit drops the contract’s date', async () => {
+    const reopened = await unsign(await caseAt(market, 'contract'));
+
+    expect(reopened.stageDates).not.toHaveProperty('contract');
+  });
+
+  test('to visit estimates the fee from the deal’s price again', async () => {
     const scene = await caseAt(market, 'visit');
     await sign(scene, { signedPriceKrw: 1_200_000_000 });
 
-    const reopened = await unsign(scene);
-
-    expect(reopened.stageDates).not.toHaveProperty('contract');
-    expect(reopened.feeKrw).toBe(2_962_500);
+    expect((await unsign(scene)).feeKrw).toBe(2_962_500);
   });
 
   test('adds to the history and takes nothing out', async () => {

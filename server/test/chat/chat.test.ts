@@ -25,17 +25,15 @@ async function chat() {
 
 const seqsOf = ({ items }) => items.map(({ seq }) => seq);
 
-test('a message reaches both parties', async () => {
-  const { say, sender, ownerSocket } = await chat();
-  const sellerSocket = await connect(sender);
+test.each(['owner', 'sender'])("the owner's message reaches the %s's open app", async (party) => {
+  const scene = await chat();
+  const socket = await connect(scene[party]);
 
-  await say('Could I come on Saturday?');
+  await scene.say('Could I come on Saturday?');
 
-  for (const socket of [ownerSocket, sellerSocket]) {
-    expect(await socket.heard('message:new')).toMatchObject([
-      { seq: 1, body: 'Could I come on Saturday?' },
-    ]);
-  }
+  expect(await socket.heard('message:new')).toMatchObject([
+    { seq: 1, body: 'Could I come on Saturday?' },
+  ]);
 });
 
 test('a message needs no acknowledgement callback', async () => {

@@ -23,25 +23,38 @@ async function blockedAuthor() {
   return scene;
 }
 
-test("blocking an author takes their posts out of the blocker's feed only", async () => {
+async function blockedCommenter() {
+  const scene = await writtenPost(market);
+  await block(scene.author, targetOf('comment', await commentOn(scene.post, scene.reader)));
+  return scene;
+}
+
+test("blocking an author takes their posts out of the blocker's feed", async () => {
   const { reader } = await blockedAuthor();
 
   expect(await feedOf(reader)).toEqual([]);
+});
+
+test("a blocked author's posts stay in everyone else's feed", async () => {
+  await blockedAuthor();
+
   expect(await feedOf(await market.person('consumer'))).toHaveLength(1);
 });
 
-test("a blocked author's comments are neither listed nor counted", async () => {
-  const { author, reader, post } = await writtenPost(market);
-
-  await block(author, targetOf('comment', await commentOn(post, reader)));
+test("a blocked author's comments are not listed", async () => {
+  const { author, post } = await blockedCommenter();
 
   expect(await commentsOn(post, author)).toEqual([]);
+});
+
+test("a blocked author's comments are not counted", async () => {
+  const { author } = await blockedCommenter();
+
   expect(await feedOf(author)).toMatchObject([{ commentCount: 0 }]);
 });
 
 test("the blocker is not told of a blocked author's comments", async () => {
-  const { author, reader, post } = await writtenPost(market);
-  await block(author, targetOf('comment', await commentOn(post, reader)));
+  const { author, reader, post } = await blockedCommenter();
   const before = await noticesOf(author);
 
   await commentOn(post, reader);

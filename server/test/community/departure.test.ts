@@ -15,14 +15,21 @@ import { expect, test } from 'vitest';
 import { market } from '../support/market';
 import { refusalOf } from '../support/refusals';
 
-test("a deleted account's posts and comments stay, with no nickname", async () => {
-  const { author, reader, post } = await writtenPost(market);
-  await commentOn(post, author);
+test("a deleted account's posts stay, with no nickname", async () => {
+  const { author, reader } = await writtenPost(market);
 
   await deleteAccount(author);
 
   expect(await feedOf(reader)).toMatchObject([{ nickname: null }]);
-  expect(await commentsOn(post, reader)).toMatchObject([{ nickname: null }]);
+});
+
+test("a deleted account's comments stay, with no nickname", async () => {
+  const { author, reader, post } = await writtenPost(market);
+  await commentOn(post, reader);
+
+  await deleteAccount(reader);
+
+  expect(await commentsOn(post, author)).toMatchObject([{ nickname: null }]);
 });
 
 test("a deleted account's likes go", async () => {

@@ -4,7 +4,7 @@ import { inDays, movingRequest, phoneRequest } from '@naranhi/domain/test/builde
 import { plusFor } from '@naranhi/domain/test/membership/steps';
 import { close, noticesOf, offerOn, post } from '@naranhi/domain/test/steps';
 import { pino } from 'pino';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { expireRequests } from '../../src/requests/expiry.actions';
 import { market } from '../support/market';
@@ -120,20 +120,29 @@ test('a closed request does not repost itself', async () => {
   expect(await statusesOf(owner)).toEqual(['closed']);
 });
 
-test.each([
+describe.each([
   ['Plus has ended', { plusDays: 10 }, 'auto_repost_plus_ended'],
   [
     'its date has passed',
     { terms: movingRequest({ serviceDate: inDays(10) }) },
     'auto_repost_date_passed',
   ],
-])('when %s the request only expires, and its owner is told why', async (_why, scene, kind) => {
-  const { owner, request } = await selfReposting(scene);
+])('when %s', (_why, scene, kind) => {
+  test('the request only expires', async () => {
+    const { owner } = await selfReposting(scene);
 
-  await expire();
+    await expire();
 
-  expect(await statusesOf(owner)).toEqual(['expired']);
-  expect(await noticesOf(owner)).toMatchObject([{ kind, link: { id: request.id } }]);
+    expect(await statusesOf(owner)).toEqual(['expired']);
+  });
+
+  test('its owner is told why there is no copy', async () => {
+    const { owner, request } = await selfReposting(scene);
+
+    await expire();
+
+    expect(await noticesOf(owner)).toMatchObject([{ kind, link: { id: request.id } }]);
+  });
 });
 
 test('a repost that fails holds up no other', async () => {

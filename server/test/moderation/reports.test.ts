@@ -59,12 +59,19 @@ test.each([5, 9])('%i simultaneous reports hide a post once', async (count) => {
   ]);
 });
 
-test("one person's five reports count as one", async () => {
+test('of five reports that one person sends at once, one is filed', async () => {
   const { reader, target } = await writtenPost(market);
 
   const outcomes = await outcomesOf(Array.from({ length: 5 }, () => report(reader, target)));
 
   expect(outcomes.sort()).toEqual([...Array(4).fill('already_reported'), 'ok']);
+});
+
+test('one person cannot hide a post by reporting it five times', async () => {
+  const { reader, target } = await writtenPost(market);
+
+  await outcomesOf(Array.from({ length: 5 }, () => report(reader, target)));
+
   expect(await feedOf(reader)).toHaveLength(1);
 });
 
@@ -85,13 +92,22 @@ test('not even its author can comment on a hidden post', async () => {
   expect(await refusalOf(commentOn(post, author))).toMatchObject({ code: 'post_is_hidden' });
 });
 
-test('five reports hide a comment from everyone but its author', async () => {
-  const { author, reader, post } = await writtenPost(market);
+async function hiddenComment() {
+  const { author: other, reader: commenter, post } = await writtenPost(market);
+  await reportByMany(market, targetOf('comment', await commentOn(post, commenter)));
+  return { post, commenter, other };
+}
 
-  await reportByMany(market, targetOf('comment', await commentOn(post, reader)));
+test('five reports hide a comment', async () => {
+  const { post, other } = await hiddenComment();
 
-  expect(await commentsOn(post, author)).toEqual([]);
-  expect(await commentsOn(post, reader)).toMatchObject([{ hidden: true }]);
+  expect(await commentsOn(post, other)).toEqual([]);
+});
+
+test('its author still sees a hidden comment', async () => {
+  const { post, commenter } = await hiddenComment();
+
+  expect(await commentsOn(post, commenter)).toMatchObject([{ hidden: true }]);
 });
 
 test('five reports leave a request open', async () => {
