@@ -1,5 +1,5 @@
 import type { MarketRole } from '../accounts/roles';
-import type { RequestTerms } from '../requests/request';
+import type { ApartmentTerms, RequestTerms } from '../requests/request';
 
 /** An alias is one of these words and a number: `Agent #4821`. */
 type AliasWord =
@@ -11,16 +11,20 @@ const PROFESSIONAL_WORDS = {
   provider: 'Provider',
 } as const;
 
+function seekerWord({ aptFields }: ApartmentTerms): AliasWord {
+  return aptFields.method === 'sale' ? 'Buyer' : 'Tenant';
+}
+
 export function ownerWord(terms: RequestTerms): AliasWord {
   if (terms.category === 'apt_sell') return 'Owner';
-  if (terms.category === 'apt_find') return terms.aptFields.method === 'sale' ? 'Buyer' : 'Tenant';
+  if (terms.category === 'apt_find') return seekerWord(terms);
   return 'Customer';
 }
 
 export function offererWord(role: MarketRole, terms: RequestTerms): AliasWord {
   if (role !== 'consumer') return PROFESSIONAL_WORDS[role];
   if (terms.category !== 'apt_sell') return 'Owner';
-  return terms.aptFields.method === 'sale' ? 'Buyer' : 'Tenant';
+  return seekerWord(terms);
 }
 
 export function writeAlias(word: AliasWord, number: number): string {

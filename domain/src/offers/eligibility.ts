@@ -1,5 +1,5 @@
 import type { Actor } from '../accounts/account';
-import { isProfessional } from '../accounts/roles';
+import { isProfessional, type Role } from '../accounts/roles';
 import { Refusal } from '../api/refusal';
 import type { Instant } from '../common/time';
 import { refusalUnlessOpen, type RequestState } from '../requests/lifeCycle';
@@ -23,15 +23,17 @@ export function categoriesAnsweredBy(actor: Actor): Category[] {
   }
 }
 
+/** An owner can close an apartment request to other consumers. */
+export function isClosedTo(role: Role, request: RequestTerms): boolean {
+  return role === 'consumer' && isApartment(request) && !request.directVisible;
+}
+
 /** Whether someone else's request is meant for this person at all. */
 export function refusalToSee(actor: Actor, request: RequestTerms): Refusal | null {
   if (!categoriesAnsweredBy(actor).includes(request.category)) {
     return new Refusal('category_not_yours');
   }
-  if (actor.role === 'consumer' && isApartment(request) && !request.directVisible) {
-    return new Refusal('no_direct_offers');
-  }
-  return null;
+  return isClosedTo(actor.role, request) ? new Refusal('no_direct_offers') : null;
 }
 
 function refusalUnlessVerified(actor: Actor): Refusal | null {

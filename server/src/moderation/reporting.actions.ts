@@ -8,6 +8,7 @@ import type { User } from '../accounts/users.repository';
 import { type Attempt, createOnce } from '../attempts/attempts.actions';
 import { type LockedWriting, lockWriting } from '../community/access';
 import type { Dependencies } from '../dependencies';
+import { enforceSeal } from '../offers/access';
 import { ACCOUNT_LIMITS } from '../rateLimits/accountLimits';
 import { countCall } from '../rateLimits/rateLimits.actions';
 import { transact, type Work } from '../work';
@@ -46,12 +47,13 @@ export async function fileReport(
 async function lockOnMarket(work: Work, reporter: User, report: Report): Promise<string> {
   if (report.targetType === 'offer') {
     const { offer, request } = found(await work.offers.lock(report.targetId));
-    if ([offer.offererId, request.ownerId].includes(reporter.id)) return offer.offererId;
-  } else {
-    const { ownerId, terms } = found(await work.requests.lock(report.targetId));
-    if (ownerId === reporter.id || !refusalToSee(reporter, terms)) return ownerId;
+    enforceSeal(reporter, offer, request);
+    return offer.offererId;
   }
-  throw new Refusal('not_found');
+
+  const { ownerId, terms } = found(await work.requests.lock(report.targetId));
+  if (ownerId !== reporter.id && refusalToSee(reporter, terms)) throw new Refusal('not_found');
+  return ownerId;
 }
 
 async function addReport(work: Work, report: Report, authorId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Page } from '@naranhi/domain/api/page';
-import { found, Refusal } from '@naranhi/domain/api/refusal';
+import { found } from '@naranhi/domain/api/refusal';
 import type { Instant } from '@naranhi/domain/common/time';
 import type { MyOffersQuery } from '@naranhi/domain/offers/api';
 import type { OfferDetail, ReceivedOffer } from '@naranhi/domain/offers/offer';
@@ -10,9 +10,9 @@ import { readPage } from '../database/paging';
 import type { Core } from '../dependencies';
 import { ownedBy } from '../requests/access';
 import { transact } from '../work';
+import { enforceSeal } from './access';
 import { detailView, receivedView } from './offers.views';
 
-/** Offers are sealed: to anyone but its sender and its receiver, an offer does not exist. */
 export async function readOffer(
   { database, clock }: Core,
   viewer: User,
@@ -20,7 +20,7 @@ export async function readOffer(
 ): Promise<OfferDetail> {
   const offer = found(await database.offers.find(id));
   const request = found(await database.requests.find(offer.requestId));
-  if (![offer.offererId, request.ownerId].includes(viewer.id)) throw new Refusal('not_found');
+  enforceSeal(viewer, offer, request);
 
   const [deal] = offer.status === 'selected' ? await database.deals.findByOffers([id]) : [];
   return detailView({ offer, request, deal }, viewer, clock.now());

@@ -52,7 +52,7 @@ function modelHolds(part: string): Sql {
 export function fitsSearch(search: ListingSearch): Sql {
   const { category, district, method, priceMin, priceMax } = search;
   const { lat = 0, lng = 0, radiusKm = 0, model = '', capacityGb, subscription } = search;
-  const categories = search.categories.filter((each) => each === (category ?? each));
+  const categories = search.categories.filter((each) => !category || each === category);
   return sql`
     expires_at > ${search.now} AND category = ANY(${categories}) AND owner_id <> ${search.viewerId}
     ${andIf(search.directOnly, sql`direct_visible`)}

@@ -1,8 +1,8 @@
 import { enforce, found } from '@naranhi/domain/api/refusal';
 import { refusalToRepostAfter } from '@naranhi/domain/deals/lifeCycle';
 import { subjectOf } from '@naranhi/domain/notifications/notification';
+import { isClosedTo } from '@naranhi/domain/offers/eligibility';
 import { refusalOfNewCategory, refusalToRepost } from '@naranhi/domain/requests/lifeCycle';
-import { isApartment } from '@naranhi/domain/requests/request';
 
 import type { User } from '../accounts/users.repository';
 import type { Work } from '../work';
@@ -29,10 +29,10 @@ async function invitePassedOver(
   originalId: string,
   copy: RequestRecord,
 ): Promise<void> {
-  const takesDirectOffers = isApartment(copy.terms) && copy.terms.directVisible;
   for (const { offererId, offererRole, status } of await work.offers.listSendersOn(originalId)) {
+    // An offer is still stored as sent until the expiry job reaches its request.
     const wasPassedOver = status === 'declined' || status === 'sent';
-    if (!wasPassedOver || (offererRole === 'consumer' && !takesDirectOffers)) continue;
+    if (!wasPassedOver || isClosedTo(offererRole, copy.terms)) continue;
     work.notify(offererId, {
       kind: 'request_reposted',
       link: { to: 'listing', id: copy.id },
