@@ -1,4 +1,5 @@
 import type { ContactInput } from '@naranhi/domain/accounts/contact';
+import type { PostKind, Topic } from '@naranhi/domain/community/post';
 import type { Side } from '@naranhi/domain/deals/deal';
 import type { OfferStatus } from '@naranhi/domain/offers/status';
 import type { Category } from '@naranhi/domain/requests/request';
@@ -44,7 +45,7 @@ export type Routes = {
   Membership: undefined;
 
   Post: { id: string };
-  WritePost: { editId?: string };
+  WritePost: { editId?: string; topic?: Topic; kind?: PostKind };
   MyPosts: undefined;
   BlockedAuthors: undefined;
 

@@ -113,3 +113,16 @@ test('a photo can be removed from the composer', async () => {
 
   expect(await screen.findByText('Photos 0 / 5')).toBeVisible();
 });
+
+test('a new post starts with the topic and type that the feed is showing', async () => {
+  await openApp(await market.person('consumer'));
+  await tap('Community', 'tab');
+  await tap('Phone', 'radio');
+  await tap('Review', 'radio');
+
+  await tap('Write a post');
+
+  await screen.findByText('What will you share?');
+  expect(screen.getByRole('radio', { name: 'Phone' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Review' })).toBeChecked();
+});

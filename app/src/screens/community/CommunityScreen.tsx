@@ -17,6 +17,10 @@ export function CommunityScreen(): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
   const [filters, setFilters] = useState<FeedFilters>({});
 
+  function write(): void {
+    navigation.navigate('WritePost', { topic: filters.topic, kind: filters.kind });
+  }
+
   function endSearch(): void {
     setIsSearching(false);
     setFilters({ ...filters, search: undefined });
@@ -36,7 +40,7 @@ export function CommunityScreen(): ReactElement {
         icon="pencil-outline"
         tone="primary"
         label={t('community.writePost')}
-        onPress={() => navigation.navigate('WritePost', {})}
+        onPress={write}
       />
     </RootHeader>
   );
@@ -48,14 +52,21 @@ export function CommunityScreen(): ReactElement {
         key={filters.search}
         filters={filters}
         header={<FeedChips filters={filters} onChange={setFilters} />}
+        onWrite={write}
       />
     </Screen>
   );
 }
 
+interface FeedProps {
+  filters: FeedFilters;
+  header: ReactElement;
+  onWrite(): void;
+}
+
 /** Follows the posts by itself, so that a like redraws neither the header nor the chips. */
-function Feed({ filters, header }: { filters: FeedFilters; header: ReactElement }): ReactElement {
+function Feed({ filters, ...props }: FeedProps): ReactElement {
   const posts = useFeed(filters);
   const isFiltered = Object.values(filters).some(Boolean);
-  return <PostList posts={posts} list={isFiltered ? 'filtered' : 'feed'} header={header} />;
+  return <PostList posts={posts} list={isFiltered ? 'filtered' : 'feed'} {...props} />;
 }

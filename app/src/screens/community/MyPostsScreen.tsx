@@ -4,14 +4,15 @@ import { PushedHeader } from '../../components/ui/Headers';
 import { Screen } from '../../components/ui/Screen';
 import { useMyPosts } from '../../hooks/usePosts';
 import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
 import { PostList } from './PostList';
 
-export function MyPostsScreen(): ReactElement {
+export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>): ReactElement {
   const { t } = useWords();
   const posts = useMyPosts();
   return (
     <Screen header={<PushedHeader title={t('community.myPosts')} />}>
-      <PostList posts={posts} list="mine" />
+      <PostList posts={posts} list="mine" onWrite={() => navigation.navigate('WritePost', {})} />
     </Screen>
   );
 }

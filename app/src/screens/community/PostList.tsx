@@ -22,11 +22,11 @@ interface Props {
   /** Which list this is, for what it says when it is empty. */
   list: keyof typeof EMPTY_ICONS;
   header?: ReactElement;
+  onWrite(): void;
 }
 
-export function PostList({ posts, list, header }: Props): ReactElement {
+export function PostList({ posts, list, header, onWrite }: Props): ReactElement {
   const { t } = useWords();
-  const navigation = useNavigation();
   const now = useNow();
   return (
     <PagedList
@@ -40,7 +40,7 @@ export function PostList({ posts, list, header }: Props): ReactElement {
           detail={t(`community.empty.${list}.detail`)}
           action={{
             label: t('community.writePost'),
-            onPress: () => navigation.navigate('WritePost', {}),
+            onPress: onWrite,
           }}
         />
       }

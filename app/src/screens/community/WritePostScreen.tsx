@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BLANK_POST, valuesOf } from '../../components/community/postValues';
+import { BLANK_POST, type PostValues, valuesOf } from '../../components/community/postValues';
 import { PushedHeader } from '../../components/ui/Headers';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
@@ -13,23 +13,23 @@ import { PostForm } from './PostForm';
 
 export function WritePostScreen({ route }: ScreenProps<'WritePost'>): ReactElement {
   const { t } = useWords();
-  const { editId } = route.params;
+  const { editId, topic = null, kind = null } = route.params;
   return (
     <Screen
       header={<PushedHeader title={t(editId ? 'community.edit.post' : 'community.newPost')} />}
     >
-      {editId ? <EditedPost id={editId} /> : <NewPost />}
+      {editId ? <EditedPost id={editId} /> : <NewPost initial={{ ...BLANK_POST, topic, kind }} />}
     </Screen>
   );
 }
 
-function NewPost(): ReactElement {
+function NewPost({ initial }: { initial: PostValues }): ReactElement {
   const { t } = useWords();
   const writePost = useWritePost();
   const leave = useLeaveScreen();
   return (
     <PostForm
-      initial={BLANK_POST}
+      initial={initial}
       draftKey="newPost"
       submitLabel={t('community.write.publish')}
       send={async (input, idempotencyKey) => {
