@@ -15,6 +15,11 @@ body {
   word-break: keep-all;
 }
 
+/* On a phone, a word that is longer than its line breaks, and never widens its box. */
+:where([dir='auto']) {
+  max-width: 100%;
+}
+
 /* Icons name their font in a style attribute, which outranks this. */
 body :is(div, span, h1, button, input, textarea, select):not(#app) {
   font-family: Roboto, 'Noto Sans KR', sans-serif;
