@@ -6,7 +6,7 @@ import { honestFigure } from './honestFigure';
 import { bestPriceFor } from './ranking';
 
 /** The rate at which two monthly rents come to the same, and which is better on each side of it. */
-export interface RentTie {
+interface RentTie {
   ratePct: number;
   betterBelow: Offer;
   betterAbove: Offer;
