@@ -85,3 +85,34 @@ test('a seller withdraws an offer and replaces it, changing only its price', asy
     { alias: scene.offer.alias, status: 'sent', totalCostKrw: 1_650_000 },
   ]);
 });
+
+test('an agent who loses the signal in Browse drafts an offer, and sends it later', async ({
+  market,
+  openPhone,
+}) => {
+  const flat = await requestWithOffers(market, flatForSale);
+  const agent = await openPhone(await market.person('agent'));
+  await agent.tap('Browse', 'tab');
+  await agent.sees('잠실엘스');
+  await agent.hasCached('"settings"');
+
+  agent.network.cut();
+  await startOffer(agent);
+  await agent.type('Commission', '0.4');
+  await agent.sees('You are offline. Your draft is kept on this phone.');
+  agent.network.restore();
+  await agent.tap('Send offer');
+
+  await agent.sees('Withdraw offer');
+  expect(await offersOn(flat)).toMatchObject([{ priceKrw: 1_210_000_000 }]);
+});
+
+test('with no signal, a sent offer opens from its list', async ({ market, openPhone }) => {
+  const seller = await openPhone((await requestWithOffers(market)).sender);
+  await seller.sees('Galaxy S26');
+
+  seller.network.cut();
+  await seller.tap(/Galaxy S26/);
+
+  await seller.sees('Withdraw offer');
+});

@@ -3,6 +3,7 @@ import type { OfferStatus } from '@naranhi/domain/offers/status';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { MINE } from '../api/cache';
+import { findListed } from '../api/lists';
 import {
   fetchMyOffers,
   fetchOffer,
@@ -14,12 +15,19 @@ import { useChange } from './useChange';
 import { refreshListings } from './useListings';
 import { type Pages, usePages } from './usePages';
 
+const MY_OFFERS = [MINE, 'offers'];
+
 export function useOffer(id: string): UseQueryResult<OfferDetail> {
-  return useQuery({ queryKey: [MINE, 'offer', id], queryFn: () => fetchOffer(id) });
+  return useQuery({
+    queryKey: [MINE, 'offer', id],
+    queryFn: () => fetchOffer(id),
+    initialData: () => findListed<OfferDetail>(MY_OFFERS, id),
+    initialDataUpdatedAt: 0,
+  });
 }
 
 export function useMyOffers(status?: OfferStatus): Pages<OfferDetail> {
-  return usePages([MINE, 'offers', { status }], (cursor) => fetchMyOffers({ status, cursor }));
+  return usePages([...MY_OFFERS, { status }], (cursor) => fetchMyOffers({ status, cursor }));
 }
 
 export function useOfferCounts(): UseQueryResult<Record<OfferStatus, number>> {

@@ -24,10 +24,13 @@ export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): Re
   const alias = words.alias(request.alias);
   return (
     <Card>
-      <Row gap={12} align="flex-start">
+      <Row gap={12}>
         <IconDisc tile name={plusUntil ? 'autorenew' : 'crown-outline'} size={48} tone="notice" />
         <Stack grow gap={1}>
-          <Text step="cardTitle">{alias}</Text>
+          <Row spread wrap gap={2}>
+            <Text step="cardTitle">{alias}</Text>
+            <Text step="caption">{ago(request.createdAt, now)}</Text>
+          </Row>
           <Text step="strong" color="accentText">
             {t('membership.queue.asksFor', { term: t('common.months', { count: request.months }) })}
           </Text>
@@ -35,7 +38,6 @@ export function PlusRequestCard({ request, now, onGrant, onDecline }: Props): Re
             {t('membership.queue.joined', { date: day(seoulDay(request.joinedAt)) })}
           </Text>
         </Stack>
-        <Text step="caption">{ago(request.createdAt, now)}</Text>
       </Row>
       <Row wrap>
         {plusUntil ? (

@@ -118,7 +118,7 @@ export const offers = strings({
     backToOffer: '이어서 작성하기',
     slip: {
       title: '{{amount}}이 맞나요?',
-      detail: '보통 금액과 차이가 커요. 단위(억, 만)와 자릿수를 확인해 주세요.',
+      detail: '보통 금액과 차이가 커요. 단위와 자릿수를 확인해 주세요.',
       confirm: '이대로 보내기',
       dismiss: '금액 고치기',
     },

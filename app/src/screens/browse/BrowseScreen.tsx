@@ -7,6 +7,7 @@ import { RootHeader } from '../../components/ui/Headers';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
+import { usePrefetchSettings } from '../../hooks/useAccount';
 import { useRole } from '../../hooks/useSession';
 import { useWords } from '../../i18n/words';
 import { setFilters, useBrowseStore } from '../../stores/browse.store';
@@ -24,6 +25,7 @@ export function BrowseScreen(): ReactElement {
   const filters = useBrowseStore((state) => state.filters);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [isFiltering, setIsFiltering] = useState(false);
+  usePrefetchSettings();
   const seesApartments = role === 'consumer' || role === 'agent';
   const filterCount = describeFilters(filters, words).length;
 

@@ -93,6 +93,7 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
       <FiguresPreview form={form} context={context} />
       {slipKrw !== undefined && (
         <ConfirmDialog
+          isDestructive
           icon="currency-krw"
           title={t('offers.slip.title', { amount: won(slipKrw) })}
           detail={t('offers.slip.detail')}
