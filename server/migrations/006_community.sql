@@ -93,6 +93,7 @@ CREATE TABLE reports (
   CONSTRAINT resolved_reports_have_an_outcome CHECK ((status = 'resolved') = (outcome IS NOT NULL))
 );
 CREATE INDEX reports_open_by_age ON reports (created_at, target_id) WHERE status = 'open';
+CREATE INDEX reports_open_by_target ON reports (target_id, created_at, id) WHERE status = 'open';
 CREATE INDEX reports_by_post ON reports (post_id) WHERE post_id IS NOT NULL;
 CREATE INDEX reports_by_comment ON reports (comment_id) WHERE comment_id IS NOT NULL;
 CREATE INDEX reports_by_offer ON reports (offer_id) WHERE offer_id IS NOT NULL;

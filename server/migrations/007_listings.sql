@@ -55,7 +55,8 @@ CREATE INDEX listings_on_a_filtered_map
   ON listings USING gist (method, point(x, y), district, price_min, price_max)
   INCLUDE (id, owner_id, expires_at, x, y, category, direct_visible) WHERE x IS NOT NULL;
 -- Finds the seekers whose circle holds a home.
-CREATE INDEX listings_by_search_area ON listings USING gist (circle(point(x, y), radius_km))
+CREATE INDEX listings_by_search_area
+  ON listings USING gist (method, circle(point(x, y), radius_km), price_min, price_max)
   WHERE category = 'apt_find';
 
 -- Any part of a word begins one of its endings, so an index of endings can find it.

@@ -1,6 +1,6 @@
 import type { Instant } from '@naranhi/domain/common/time';
 import type { QueueCounts } from '@naranhi/domain/moderation/api';
-import type { QueueItem } from '@naranhi/domain/moderation/report';
+import type { QueueItem, Target } from '@naranhi/domain/moderation/report';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Connection } from '../database/connection';
@@ -38,6 +38,11 @@ const HIDDEN = sql`(
   ) writings WHERE created_at IS NOT NULL
 )`;
 
+/** Null for a target of another type, which spares a look in this type's table. */
+function idIfA(type: Target['targetType']): Sql {
+  return sql`CASE target_type WHEN ${type} THEN targets.id END`;
+}
+
 function itemsOf(targets: Sql, now: Instant): Sql {
   return sql`
     SELECT targets.id, targets.created_at AS "createdAt",
@@ -63,10 +68,10 @@ function itemsOf(targets: Sql, now: Instant): Sql {
           comments.author_id, posts.author_id, offers.offerer_id, requests.owner_id)
       ) AS author
     FROM ${targets} targets
-      LEFT JOIN comments ON comments.id = targets.id
-      LEFT JOIN posts ON posts.id = coalesce(comments.post_id, targets.id)
-      LEFT JOIN offers ON offers.id = targets.id
-      LEFT JOIN requests ON requests.id = coalesce(offers.request_id, targets.id)
+      LEFT JOIN comments ON comments.id = ${idIfA('comment')}
+      LEFT JOIN posts ON posts.id = coalesce(comments.post_id, ${idIfA('post')})
+      LEFT JOIN offers ON offers.id = ${idIfA('offer')}
+      LEFT JOIN requests ON requests.id = coalesce(offers.request_id, ${idIfA('request')})
     WHERE true`;
 }
 
