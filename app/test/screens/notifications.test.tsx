@@ -46,6 +46,28 @@ test('a tap on the news of being selected opens the deal room', async () => {
   expect(await screen.findByText('Deal room')).toBeVisible();
 });
 
+describe('a tap that opens a screen', () => {
+  async function tapWhileOpen(opener) {
+    const notifications = await openConnected(await market.person('consumer'));
+    await tap('Profile', 'tab');
+    await tap(opener);
+    act(() => notifications.tap({ link: { to: 'membership' } }));
+  }
+
+  test('leaves no sheet covering it', async () => {
+    await tapWhileOpen(/^Language/);
+
+    expect(await screen.findByText('Your plan')).toBeVisible();
+  });
+
+  test('leaves no question hanging over it', async () => {
+    await tapWhileOpen('Sign out');
+
+    await screen.findByText('Your plan', { includeHiddenElements: true });
+    expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
 test('a tap that starts the app opens its screen', async () => {
   const { owner, request, offer } = await requestWithOffers(market);
 

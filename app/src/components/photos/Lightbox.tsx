@@ -3,6 +3,7 @@ import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseWhenCovered } from '../../hooks/useCloseWhenCovered';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { GUTTER } from '../../theme/shape';
@@ -22,6 +23,7 @@ interface Props {
 export function Lightbox({ title, children, controls, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
+  useCloseWhenCovered(onClose);
   return (
     <Modal
       statusBarTranslucent

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
+import { useCloseWhenCovered } from '../../hooks/useCloseWhenCovered';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
@@ -30,6 +31,7 @@ export function ConfirmDialog(props: Props): ReactElement {
   const { t, explain } = useWords();
   const isBlocked = !useIsOnline() && !worksOffline;
   const [failure, setFailure] = useState<unknown>();
+  useCloseWhenCovered(onClose);
 
   async function confirm(): Promise<void> {
     try {

@@ -8,6 +8,7 @@ import { createContext, type ReactElement, type ReactNode, useEffect, useRef } f
 import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseWhenCovered } from '../../hooks/useCloseWhenCovered';
 import { useWords } from '../../i18n/words';
 import { colors } from '../../theme/colors';
 import { GUTTER, radius } from '../../theme/shape';
@@ -38,6 +39,7 @@ export function Sheet({ title, detail, icon, isTall, onClose, children }: Props)
   const sheet = useRef<BottomSheetModal>(null);
   const align = icon ? 'center' : undefined;
   useCoverScreen();
+  useCloseWhenCovered(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
