@@ -31,7 +31,9 @@ export async function fetchAgain(queryKey: QueryKey): Promise<void> {
     .filter(({ state }) => state.data === undefined);
   await queryClient.invalidateQueries({ queryKey });
   // TanStack Query does not restart a first load, although its reply may be older than the change.
-  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstLoads.includes(query) && query.state.status === 'success',
+  });
 }
 
 export function refreshMine(): void {

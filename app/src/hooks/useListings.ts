@@ -2,7 +2,7 @@ import type { BrowseFilters } from '@naranhi/domain/requests/browse';
 import type { ListedRequest } from '@naranhi/domain/requests/request';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINE, queryClient } from '../api/cache';
+import { fetchAgain, MINE } from '../api/cache';
 import { findListed } from '../api/lists';
 import { fetchListing, fetchListings } from '../services/listings.service';
 import { type Pages, usePages } from './usePages';
@@ -27,5 +27,5 @@ export function useListing(id: string): UseQueryResult<ListedRequest> {
 
 /** The lists mark where the user has offered, so sending or withdrawing changes them. */
 export function refreshListings(): void {
-  void queryClient.invalidateQueries({ queryKey: [LISTINGS] });
+  void fetchAgain([LISTINGS]);
 }
