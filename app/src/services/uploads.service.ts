@@ -5,7 +5,7 @@ import type { Purpose, Upload } from '@naranhi/domain/uploads/upload';
 import { call } from '../api/client';
 import type { LocalPhoto } from '../device/photoPicker';
 
-/** Five photos at once on a weak signal take longer than any other call may. */
+/** A photo on a weak signal takes longer than any other call may. */
 const UPLOAD_TIMEOUT = MINUTE;
 
 /** `onProgress` hears the share that has been sent, from 0 to 1. */
