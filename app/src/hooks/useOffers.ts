@@ -11,6 +11,7 @@ import {
   sendOffer,
   withdrawOffer,
 } from '../services/offers.service';
+import { discardDraft } from '../stores/drafts.store';
 import { useChange } from './useChange';
 import { refreshListings } from './useListings';
 import { type Pages, usePages } from './usePages';
@@ -41,5 +42,14 @@ export function useSendOffer(): typeof sendOffer {
 
 export function useWithdrawOffer(): typeof withdrawOffer {
   const withdraw = useChange(withdrawOffer);
-  return (id) => withdraw(id).finally(refreshListings);
+  return async (id) => {
+    const withdrawn = await withdraw(id).finally(refreshListings);
+    // A lost reply leaves the offer's draft behind, and sending that again would only repeat it.
+    discardDraft(offerDraftKey(withdrawn.requestId));
+    return withdrawn;
+  };
+}
+
+export function offerDraftKey(requestId: string): string {
+  return `offer.${requestId}`;
 }

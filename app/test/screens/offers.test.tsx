@@ -10,6 +10,7 @@ import {
 import { activeDeal, requestWithOffers } from '@naranhi/domain/test/steps';
 import { screen } from '@testing-library/react-native';
 
+import { useDraftsStore } from '../../src/stores/drafts.store';
 import { market } from '../support/market';
 import { openApp, tap, type } from '../support/openApp';
 
@@ -78,6 +79,21 @@ test('an offer left unsent can be discarded', async () => {
   await tap('Discard draft');
 
   expect(screen.getByLabelText('Device price')).toHaveDisplayValue('');
+});
+
+test('an offer whose reply was lost can be withdrawn and sent anew', async () => {
+  const request = await startOffer();
+  await typeContract();
+  const draftsLeftByLostReply = useDraftsStore.getState();
+  await send();
+  useDraftsStore.setState(draftsLeftByLostReply);
+  await tap('Withdraw offer');
+  await tap('Withdraw');
+  await tap('Send a new offer');
+
+  await send();
+
+  expect(await request.received()).toContainEqual(expect.objectContaining({ status: 'sent' }));
 });
 
 test('a sender is shown the new terms of a request that was edited meanwhile', async () => {

@@ -21,7 +21,7 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useNow } from '../../hooks/useNow';
-import { useSendOffer } from '../../hooks/useOffers';
+import { offerDraftKey, useSendOffer } from '../../hooks/useOffers';
 import { useWords } from '../../i18n/words';
 import { ApplyButton } from '../verification/ApplyButton';
 
@@ -44,7 +44,7 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
 
   const form = useEntryForm({
     initial: valuesOf(startingTerms ?? {}, request.version),
-    draftKey: `offer.${request.id}`,
+    draftKey: offerDraftKey(request.id),
     schema: offerInput,
     toInput: (values) => inputOf(values, context),
     check: (values) => refusalOfTerms(inputOf(values, context), context),
