@@ -95,7 +95,11 @@ export function RootNavigator(): ReactElement {
           {!hasSession && SIGN_IN_SCREENS}
           {hasSession && !role && <Stack.Screen name="SignUp" component={SignUpScreen} />}
           {role && MAIN_SCREENS}
-          <Stack.Screen name="Legal" component={LegalScreen} />
+          <Stack.Screen
+            name="Legal"
+            component={LegalScreen}
+            navigationKey={hasSession ? 'signed in' : 'signed out'}
+          />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

@@ -8,6 +8,7 @@ import { Linking } from 'react-native';
 
 import { refreshTokens } from '../../src/api/client';
 import { createAccount, restoreSession } from '../../src/services/session.service';
+import { dropTokens } from '../../src/stores/session.store';
 import { fakeCamera } from '../fakes/camera';
 import { market } from '../support/market';
 import { openApp, tap, type } from '../support/openApp';
@@ -37,6 +38,15 @@ describe('signing up', () => {
     await tap('Create account');
 
     expect(await screen.findByText('Agree to all of these to continue.')).toBeVisible();
+  });
+
+  test('gives way to signing in if the session ends while the terms are open', async () => {
+    await openApp(await newcomer());
+    await tap('Terms of use');
+
+    await act(dropTokens);
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeVisible();
   });
 
   test('leads a professional with no licence to a Home that asks for it', async () => {
