@@ -13,7 +13,12 @@ export interface PendingPhoto extends LocalPhoto {
 }
 
 export const usePendingPhotosStore = createPersonalStore<{ photos: PendingPhoto[] }>(
-  { name: 'pendingPhotos', version: 1 },
+  {
+    name: 'pendingPhotos',
+    version: 1,
+    // An error cannot be stored, so after a restart its photo is tried again.
+    partialize: ({ photos }) => ({ photos: photos.map(({ failure: _, ...photo }) => photo) }),
+  },
   { photos: [] },
 );
 

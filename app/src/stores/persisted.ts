@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-interface Format {
+interface Format<State> {
   name: string;
   /** Stored with the data. A new version needs a `migrate`, so that nothing typed is lost. */
   version: number;
+  /** Picks what is stored, if not all of it is. */
+  partialize?(state: State): State;
 }
 
 const restorers: (() => Promise<void> | void)[] = [];
@@ -13,12 +15,12 @@ const personalResets: (() => void)[] = [];
 
 /** A store that outlives a restart. */
 export function createPhoneStore<State extends object>(
-  { name, version }: Format,
+  { name, ...format }: Format<State>,
   initial: State,
 ): UseBoundStore<StoreApi<State>> {
   const storage = createJSONStorage<State>(() => AsyncStorage);
   const store = create<State>()(
-    persist(() => initial, { name: `naranhi.${name}`, version, storage, skipHydration: true }),
+    persist(() => initial, { name: `naranhi.${name}`, ...format, storage, skipHydration: true }),
   );
   restorers.push(() => store.persist.rehydrate());
   return store;
@@ -26,7 +28,7 @@ export function createPhoneStore<State extends object>(
 
 /** A store that outlives a restart, and belongs to one account. */
 export function createPersonalStore<State extends object>(
-  format: Format,
+  format: Format<State>,
   initial: State,
 ): UseBoundStore<StoreApi<State>> {
   const store = createPhoneStore(format, initial);
