@@ -29,12 +29,13 @@ for (const [part, screens] of Object.entries(SCREENS)) {
         await shoot(phone, `states/${name}-loading`);
 
         call.fail();
-        await expect(phone.control('button', t('common.retry'))).toBeVisible();
+        const retry = phone.control('button', new RegExp(t('common.retry')));
+        await expect(retry).toBeVisible();
         await shoot(phone, `states/${name}-failed`);
 
         await call.release(phone.page);
-        await phone.tap(t('common.retry'));
-        await expect(phone.control('button', t('common.retry'))).toBeHidden();
+        await retry.click();
+        await expect(retry).toBeHidden();
       }
       await untilLoaded(phone);
       await shoot(phone, `states/${name}-longest`);

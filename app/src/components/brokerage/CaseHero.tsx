@@ -46,7 +46,7 @@ export function CaseHero({ brokerageCase }: { brokerageCase: BrokerageCase }): R
               </Text>
               <Icon name="information-outline" size={14} color="onHighlight" />
             </View>
-            <Text step="caption" color="onPrimarySoft">
+            <Text step="caption" color="onPrimarySoft" align="center">
               {t(isFixed ? 'brokerage.fixedFee' : 'brokerage.estimatedFee')}
             </Text>
           </Touchable>
@@ -64,10 +64,11 @@ export function CaseHero({ brokerageCase }: { brokerageCase: BrokerageCase }): R
 const styles = StyleSheet.create({
   hero: { padding: 16 },
   home: { flexShrink: 1 },
-  fee: { gap: 4, alignItems: 'center' },
+  fee: { gap: 4 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 5,

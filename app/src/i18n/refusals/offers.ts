@@ -1,8 +1,8 @@
 import type { offerRefusals } from '@naranhi/domain/offers/refusals';
 
 export const offers: Record<keyof typeof offerRefusals, string> = {
-  verification_pending: '자격 심사 중이에요.',
-  verification_rejected: '자격 심사가 반려됐어요. 다시 신청하면 제안을 보낼 수 있어요.',
+  verification_pending: '자격 인증 대기 중이에요.',
+  verification_rejected: '인증 신청이 반려됐어요. 다시 신청하면 제안을 보낼 수 있어요.',
   category_not_yours: '이 계정 유형으로는 제안할 수 없는 요청이에요.',
   no_direct_offers: '공인중개사의 제안만 받는 요청이에요.',
   own_request: '내 요청에는 제안할 수 없어요.',
