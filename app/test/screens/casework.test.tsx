@@ -1,4 +1,4 @@
-import { caseAt, move, readCase, sale } from '@naranhi/domain/test/brokerageSteps';
+import { caseAt, move, readCase, sale, waitingCase } from '@naranhi/domain/test/brokerageSteps';
 import { inDays } from '@naranhi/domain/test/builders';
 import { screen } from '@testing-library/react-native';
 
@@ -152,4 +152,12 @@ test('staff find a cancelled case again', async () => {
   await tap('Cancelled', 'radio');
 
   expect(await screen.findByText('트리지움')).toBeVisible();
+});
+
+test('the count of unclaimed cases leads to their list', async () => {
+  await openApp((await waitingCase(market)).staff);
+
+  await tap(/^Unclaimed/);
+
+  expect(screen.getByRole('radio', { name: 'Unclaimed' })).toBeChecked();
 });

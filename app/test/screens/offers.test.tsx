@@ -220,3 +220,13 @@ test('a selected offer in My offers leads to its deal room', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Deal room' })).toBeVisible();
 });
+
+test('a verified professional goes on from their verification to Browse', async () => {
+  await openApp(await market.person('agent'));
+  await tap('Profile', 'tab');
+  await tap(/Verification/);
+
+  await tap('Find a request');
+
+  expect(await screen.findByText('Browse requests')).toBeVisible();
+});
