@@ -17,6 +17,7 @@ body {
 
 /* On a phone, a word that is longer than its line breaks, and never widens its box. */
 :where([dir='auto']) {
+  min-width: 0;
   max-width: 100%;
 }
 
