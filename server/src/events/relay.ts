@@ -1,7 +1,7 @@
 import type { Server } from 'socket.io';
 
 import { inBatches } from '../database/batching';
-import { type Audience, type Events, socketEvents } from './events';
+import { type Audience, type Events, roomOf, socketEvents } from './events';
 
 type Errand = { emit: Parameters<Events['emit']> } | { disconnect: Audience };
 
@@ -18,8 +18,13 @@ export function relayedEvents(io: Server): Events {
   io.on('errands', (errands: string) => JSON.parse(errands).forEach(runHere));
 
   function runHere(errand: Errand): void {
-    if ('emit' in errand) here.emit(...errand.emit);
-    else here.disconnect(errand.disconnect);
+    if ('disconnect' in errand) here.disconnect(errand.disconnect);
+    else if (isHere(errand.emit[0])) here.emit(...errand.emit);
+  }
+
+  // Most people are not connected here, and Socket.IO would encode their packets all the same.
+  function isHere(audience: Audience): boolean {
+    return io.of('/').adapter.rooms.has(roomOf(audience));
   }
 
   function runEverywhere(errand: Errand): void {
