@@ -15,6 +15,8 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     types,
+    // Statements that do not wait for each other share a round trip. They still run in order.
+    pipeline: true,
     connectionTimeoutMillis: 10 * SECOND,
     statement_timeout: 10 * SECOND,
     // Compiling a statement, or starting workers for it, takes longer than ours take to run.

@@ -26,8 +26,11 @@ export function selectOffer(core: Core, owner: User, offerId: string): Promise<D
     }
     enforce(refusalUnlessLive(offer, request, work.now));
 
-    await endRequest(work, request, { status: 'selected', offerId });
-    return dealView(await openDeal(work, owner, locked), owner);
+    const [deal] = await Promise.all([
+      openDeal(work, owner, locked),
+      endRequest(work, request, { status: 'selected', offerId }),
+    ]);
+    return dealView(deal, owner);
   });
 }
 

@@ -15,10 +15,7 @@ export async function startUndoingMarket() {
   const { url, drop } = await createThrowawayDatabase();
   const pool = createPool(url, pino({ level: 'silent' }));
   const client = await pool.connect();
-  // Reads that the server makes side by side have to take turns on one connection.
-  let last;
-  const query = (...args) => (last = Promise.allSettled([last]).then(() => client.query(...args)));
-  const repositories = repositoriesOver(connectionOver({ query }));
+  const repositories = repositoriesOver(connectionOver(client));
   const market = await startSandbox({
     database: { ...repositories, transaction: (work) => work(repositories) },
     fileStore: { ...memoryFileStore(new Map()), remove: async () => {} },
@@ -27,8 +24,8 @@ export async function startUndoingMarket() {
   return {
     ...market,
     async undoing(call) {
-      await query('BEGIN');
-      return call().finally(() => query('ROLLBACK'));
+      await client.query('BEGIN');
+      return call().finally(() => client.query('ROLLBACK'));
     },
     async stop() {
       await market.stop();
