@@ -1,7 +1,7 @@
 import { groupDigits } from '@naranhi/domain/common/money';
 import type { Place } from '@naranhi/domain/places/gazetteer';
 import { searchPlaces } from '@naranhi/domain/places/search';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { gazetteer } from '../../config/seoul';
@@ -45,13 +45,15 @@ export function PlaceSearchSheet({ title, ...props }: Props): ReactElement {
 /** Holds what is typed, so that a keystroke does not redraw the sheet around it. */
 function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): ReactElement {
   const { t } = useWords();
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
+  // The letter is drawn first, and a search that the next one overtakes is dropped.
+  const query = useDeferredValue(typed);
   const [showsAll, setShowsAll] = useState(false);
   const found = useMemo(() => searchPlaces(gazetteer.places, query), [query]);
   const shown = showsAll ? found : found.slice(0, SHOWN_AT_FIRST);
 
-  function search(typed: string): void {
-    setQuery(typed.trim());
+  function search(text: string): void {
+    setTyped(text.trim());
     setShowsAll(false);
   }
 
@@ -103,7 +105,7 @@ function PlaceSearch({ onPick, onNotListed, onClose }: Omit<Props, 'title'>): Re
           size="pill"
           icon="map-marker-plus-outline"
           label={t('places.notListed')}
-          onPress={() => closeAfter(() => onNotListed(query))}
+          onPress={() => closeAfter(() => onNotListed(typed))}
         />
       )}
       {gazetteer.isSample && <Notice>{t('places.sampleNotice')}</Notice>}
