@@ -103,9 +103,9 @@ tour('a phone seller answers', async ({ market, open, t, shoot }) => {
   await phone.type(t('offers.monthlyFee'), '55000');
   await phone.type(t('offers.contractMonths'), '24');
   await phone.tap(t('offers.send'));
-  await phone.sees(t('offers.slip.detail'));
+  await phone.sees(t('common.slip.detail'));
   await shoot(phone, 'send-offer-slip');
-  await phone.tap(t('offers.slip.dismiss'));
+  await phone.tap(t('common.slip.dismiss'));
   await phone.type(t('offers.prices.phone'), '15만');
   await shoot(phone, 'send-offer-phone');
   await phone.tap('SKT', 'radio');

@@ -1,5 +1,5 @@
 import { requestsApi } from '@naranhi/domain/requests/api';
-import { inDays, movingOffer, movingRequest } from '@naranhi/domain/test/builders';
+import { inDays, movingOffer, movingRequest, sellRequest } from '@naranhi/domain/test/builders';
 import { offerOn, post, requestWithOffers } from '@naranhi/domain/test/steps';
 import { screen } from '@testing-library/react-native';
 
@@ -216,4 +216,17 @@ describe('an edit', () => {
       { status: 'closed' },
     ]);
   });
+});
+
+test('an asking price that seems to lack its unit is asked about', async () => {
+  const owner = await market.person('consumer');
+  await post(owner, sellRequest());
+  await openApp(owner);
+  await tap(/잠실엘스/);
+  await tap('Edit request');
+  await type('Asking price', '125000');
+
+  await tap('Save changes');
+
+  expect(await screen.findByText('Is ₩125,000 right?')).toBeVisible();
 });

@@ -8,12 +8,6 @@ export const offers = strings({
     edited: 'The request has changed',
     editedDetail: 'These are its new terms. Everything that you typed is kept.',
     backToOffer: 'Back to my offer',
-    slip: {
-      title: 'Is {{amount}} right?',
-      detail: 'That is an unusual amount for this request. Check its unit and its zeros.',
-      confirm: 'Yes, send it',
-      dismiss: 'Correct it',
-    },
 
     terms: 'Your terms',
     prices: {
@@ -116,12 +110,6 @@ export const offers = strings({
     edited: '요청 내용이 바뀌었어요',
     editedDetail: '바뀐 조건을 확인해 주세요. 작성한 내용은 그대로 있어요.',
     backToOffer: '이어서 작성하기',
-    slip: {
-      title: '{{amount}}이 맞나요?',
-      detail: '보통 금액과 차이가 커요. 단위와 자릿수를 확인해 주세요.',
-      confirm: '이대로 보내기',
-      dismiss: '금액 고치기',
-    },
 
     terms: '제안 조건',
     prices: {

@@ -7,17 +7,16 @@ import { refusalOfTerms } from '@naranhi/domain/offers/terms';
 import type { ListedRequest } from '@naranhi/domain/requests/request';
 import type { Settings } from '@naranhi/domain/settings/settings';
 import { StackActions } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { DraftBar } from '../../components/form/DraftBar';
 import { Form } from '../../components/form/Form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { FiguresPreview } from '../../components/offers/FiguresPreview';
 import { OfferSections } from '../../components/offers/OfferSections';
-import { inputOf, type OfferValues, valuesOf } from '../../components/offers/offerValues';
+import { inputOf, valuesOf } from '../../components/offers/offerValues';
 import { RequestBar } from '../../components/offers/RequestBar';
 import { Button } from '../../components/ui/Button';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useNow } from '../../hooks/useNow';
@@ -33,11 +32,10 @@ interface Props {
 }
 
 export function OfferForm({ sender, request, settings, startingTerms }: Props): ReactElement {
-  const { t, won } = useWords();
+  const { t } = useWords();
   const leave = useLeaveScreen();
   const now = useNow();
   const sendOffer = useSendOffer();
-  const [slipKrw, setSlipKrw] = useState<number>();
   const context = { role: sender.role, request, settings, now };
   const blockedBy = refusalToOffer(sender, request, now);
   const { myOffer } = request;
@@ -59,12 +57,6 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
     leave(StackActions.popTo('OfferDetail', { id }));
   }
 
-  async function sendUnlessMistyped(values: OfferValues): Promise<void> {
-    const slip = likelySlip(inputOf(values, context), request);
-    if (slip === undefined) await form.submit();
-    else setSlipKrw(slip);
-  }
-
   const footer = (
     <>
       <SubmitButton
@@ -72,7 +64,7 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
         icon="send-outline"
         label={t('offers.send')}
         blockedBy={blockedBy}
-        onPress={() => form.whenValid(sendUnlessMistyped)}
+        slipIn={(values) => likelySlip(inputOf(values, context), request)}
       />
       {isProfessional(sender.role) && sender.verification !== 'approved' && <ApplyButton />}
       {myOffer && (
@@ -91,19 +83,6 @@ export function OfferForm({ sender, request, settings, startingTerms }: Props): 
       {form.isRestored && <DraftBar onDiscard={form.discardDraft} />}
       <OfferSections form={form} context={context} />
       <FiguresPreview form={form} context={context} />
-      {slipKrw !== undefined && (
-        <ConfirmDialog
-          isDestructive
-          icon="currency-krw"
-          title={t('offers.slip.title', { amount: won(slipKrw) })}
-          detail={t('offers.slip.detail')}
-          confirmLabel={t('offers.slip.confirm')}
-          dismissLabel={t('offers.slip.dismiss')}
-          // The form shows the sending, so the dialog is gone before the screen is left.
-          onConfirm={() => void form.submit()}
-          onClose={() => setSlipKrw(undefined)}
-        />
-      )}
     </Form>
   );
 }

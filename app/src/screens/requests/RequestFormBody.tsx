@@ -1,5 +1,6 @@
 import type { Refusal } from '@naranhi/domain/api/refusal';
 import { type RequestTerms, requestTerms } from '@naranhi/domain/requests/request';
+import { amountLackingUnit } from '@naranhi/domain/requests/slips';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { DraftBar } from '../../components/form/DraftBar';
@@ -29,8 +30,8 @@ export function RequestFormBody(props: Props): ReactElement {
   const { t } = useWords();
   const [previewed, setPreviewed] = useState<RequestTerms | null>(null);
 
-  const preview = (values: RequestValues): void =>
-    setPreviewed(requestTerms.parse(termsFrom(form.category, values)));
+  const termsOf = (values: RequestValues): RequestTerms =>
+    requestTerms.parse(termsFrom(form.category, values));
 
   function sendPreviewed(): void {
     setPreviewed(null);
@@ -42,7 +43,12 @@ export function RequestFormBody(props: Props): ReactElement {
       form={form}
       footer={
         <>
-          <SubmitButton form={form} label={sendLabel} blockedBy={blockedBy} />
+          <SubmitButton
+            form={form}
+            label={sendLabel}
+            blockedBy={blockedBy}
+            slipIn={(values) => amountLackingUnit(termsOf(values))}
+          />
           {blockedBy && props.alternative}
         </>
       }
@@ -57,7 +63,7 @@ export function RequestFormBody(props: Props): ReactElement {
         icon="eye-outline"
         label={t('requests.preview')}
         disabled={Boolean(blockedBy)}
-        onPress={() => form.whenValid(preview)}
+        onPress={() => form.whenValid((values) => setPreviewed(termsOf(values)))}
       />
       {previewed && (
         <PreviewSheet
