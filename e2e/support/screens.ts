@@ -101,9 +101,9 @@ export const SCREENS = {
       way: [tab('Browse'), segment('browse.views.map')],
       waitsFor: mapApi.pins,
     },
-    { name: 'listing', way: toListing },
+    { name: 'listing', way: toListing, waitsFor: requestsApi.read },
     { name: 'send-offer', way: [...toListing, button('offers.send')], waitsFor: settingsApi.read },
-    { name: 'offer-detail', way: [card(LONG.letFlat)] },
+    { name: 'offer-detail', way: [card(LONG.letFlat)], waitsFor: offersApi.read },
     {
       name: 'my-offers',
       way: inProfile('profile.myOffers'),
