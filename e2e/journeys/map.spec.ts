@@ -83,7 +83,7 @@ test('the map keeps its pins when the connection drops', async ({ market, openPh
 
   phone.network.cut();
 
-  await phone.sees('Could not load the requests');
+  await phone.sees('Could not update the map');
   await phone.sees('₩850M');
 });
 
@@ -93,7 +93,7 @@ test('the offline map offers one Retry', async ({ market, openPhone }) => {
   phone.network.cut();
 
   await phone.sees('Offline');
-  await phone.sees('Could not load the requests');
+  await phone.sees('Could not update the map');
   await expect(phone.page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
 });
 

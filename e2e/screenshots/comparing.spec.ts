@@ -200,7 +200,7 @@ tour('a request with no offers', async ({ market, open, t, shoot }) => {
   await phone.tap(t('common.close'));
 
   await phone.tap(t('market.closing.confirm'));
-  await phone.sees(t('market.closing.title'));
+  await phone.sees(t('market.closing.dismiss'));
   await phone.tap(t('market.closing.confirm'));
   await phone.sees(t('requestDetail.endedEmpty.title'));
   await shoot(phone, 'request-detail-closed');

@@ -2,7 +2,7 @@ import type { OfferDetail } from '@naranhi/domain/offers/offer';
 import type { ReactElement } from 'react';
 
 import { useWords } from '../../i18n/words';
-import { describeRequest } from '../../utils/describeRequest';
+import { describePrice, describeRequest } from '../../utils/describeRequest';
 import { dotted } from '../../utils/dotted';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -20,7 +20,12 @@ interface Props {
 export function OfferHero({ offer, onOpenRequest }: Props): ReactElement {
   const words = useWords();
   const { title, detail } = describeRequest(offer.request, words);
-  const { price, qualifier } = summariseOffer(offer.request, offer, words);
+  const summary = summariseOffer(offer.request, offer, words);
+  // A rent's listed price counts its deposit in, and has a card of its own below.
+  const price =
+    offer.monthlyRentKrw === undefined
+      ? dotted(summary.price, summary.qualifier)
+      : describePrice(offer, words);
   return (
     <Card look="hero" onPress={onOpenRequest}>
       <Row>
@@ -35,7 +40,7 @@ export function OfferHero({ offer, onOpenRequest }: Props): ReactElement {
         <Icon name="chevron-right" size={24} color="onPrimarySoft" />
       </Row>
       <Row>
-        <Badge tone="waiting" label={dotted(price, qualifier)} />
+        <Badge tone="waiting" label={price} />
       </Row>
     </Card>
   );

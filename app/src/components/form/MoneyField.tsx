@@ -16,7 +16,7 @@ import { Input } from './Input';
 
 // A number pad has no Hangul, so Korean units get keys of their own.
 const UNITS = ['억', '천', '만'];
-const SMALL_UNITS = ['만', '천'];
+const SMALL_UNITS = ['천', '만'];
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** It never comes to 억, so it has no key for that. */

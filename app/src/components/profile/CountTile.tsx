@@ -33,5 +33,5 @@ export function CountTile({ label, count, look, onPress }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: 2, padding: 18 },
+  tile: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-start', gap: 2, padding: 18 },
 });

@@ -56,9 +56,16 @@ export function NoteBox({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { columnGap: 12, rowGap: 2 },
-  label: { flexGrow: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '25%' },
   value: { marginLeft: 'auto' },
-  tile: { flex: 1, alignSelf: 'stretch', gap: 2, padding: 16, borderRadius: radius.card },
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: 16,
+    borderRadius: radius.card,
+  },
   note: {
     padding: 12,
     borderRadius: radius.tile,

@@ -38,7 +38,8 @@ export const browse = strings({
     apply: 'Show requests',
 
     request: 'Request',
-    sealed: 'Offers are sealed: only the owner reads them. Names and phones appear on selection.',
+    sealed:
+      'Offers are sealed: only the requester reads them. Names and phones appear on selection.',
     report: 'Report this request',
     myOffer: 'My offer',
   },

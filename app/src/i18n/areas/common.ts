@@ -109,7 +109,7 @@ export const common = strings({
     loading: '불러오는 중',
     offline: '오프라인',
     offlineAction: '오프라인 상태예요. 연결된 뒤에 할 수 있어요.',
-    offlineDraft: '오프라인 상태예요. 작성한 내용은 저장돼요.',
+    offlineDraft: '오프라인 상태예요. 작성한 내용은 임시 저장돼요.',
     loadFailed: '불러오지 못했어요',
     refreshFailed: '새로 고치지 못했어요. 최신 내용이 아닐 수 있어요.',
     unexpected: '문제가 생겼어요. 다시 시도해 주세요.',

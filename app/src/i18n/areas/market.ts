@@ -70,7 +70,7 @@ export const market = strings({
     offers_one: '{{count}} offer',
     offers_other: '{{count}} offers',
     closing: {
-      title: 'Close this request?',
+      title: 'Close “{{name}}”?',
       detail_zero: 'It will take no more offers. You can repost it later.',
       detail_one: 'Its offer will be declined. You can repost it later.',
       detail_other: 'Its {{count}} offers will be declined. You can repost it later.',
@@ -140,7 +140,7 @@ export const market = strings({
     offers_zero: '제안 없음',
     offers_other: '제안 {{count}}개',
     closing: {
-      title: '요청을 마감할까요?',
+      title: '‘{{name}}’ 요청을 마감할까요?',
       detail_zero: '더 이상 제안을 받지 않아요. 나중에 다시 올릴 수 있어요.',
       detail_other: '받은 제안 {{count}}개는 미선택 처리돼요. 나중에 다시 올릴 수 있어요.',
       confirm: '요청 마감',

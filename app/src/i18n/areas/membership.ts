@@ -17,7 +17,7 @@ export const membership = strings({
       uncapped: '{{used}} · No cap',
       allFree: 'Each request takes a slot for as long as it is open.',
       nextFree: 'A slot frees up on {{date}}, or when you select or close.',
-      over: 'You are over the limit, but your requests stay open. You can post again on {{date}}, or once you select or close {{count}} requests.',
+      over: 'You are over the limit, but your requests stay open. You can post again on {{date}}, or once {{count}} of them have ended.',
       none: 'Free has no slots at present, so a new request needs Plus.',
     },
     allows: {
@@ -42,14 +42,13 @@ export const membership = strings({
     plus: {
       request: 'Request Plus',
       renew: 'Renew Plus',
-      requestDetail:
-        'Our staff decide, and you are told as soon as they have. Nothing is charged in the app.',
+      requestDetail: 'Our staff will review it and let you know. Nothing is charged in the app.',
       term: 'Term',
-      wouldEnd: 'Granted today, Plus would run until {{date}}.',
+      wouldEnd: 'If granted today, Plus would run until {{date}}.',
       wouldExtend: 'Added to the time left, Plus would run until {{date}}.',
       send: 'Send request',
       pending: 'Your request for {{term}} of Plus has been with our staff since {{date}}.',
-      withdraw: 'Withdraw request',
+      withdraw: 'Withdraw Plus request',
       endingSoon: 'Plus ends soon. Renewing now adds to the time left.',
       leave: 'Leave Plus',
       leaveTitle: 'Leave Plus now?',
@@ -104,8 +103,8 @@ export const membership = strings({
       uncapped: '{{used}}개 · 제한 없음',
       allFree: '모집 중인 요청만 한도에 포함돼요.',
       nextFree:
-        '{{date}}에 요청 하나가 끝나요. 그 전에 제안을 선택하거나 마감한 요청도 한도에서 빠져요.',
-      over: '한도를 넘었지만 요청은 그대로 유지돼요. {{date}}부터, 또는 {{count}}개를 선택하거나 마감하면 새 요청을 올릴 수 있어요.',
+        '{{date}}에 요청 하나가 끝나요. 제안을 선택하거나 요청을 마감하면 바로 하나 더 올릴 수 있어요.',
+      over: '한도를 넘었지만 요청은 그대로 유지돼요. {{date}}부터, 또는 요청 {{count}}개가 끝나면 새 요청을 올릴 수 있어요.',
       none: '지금은 플러스 회원만 새 요청을 올릴 수 있어요.',
     },
     allows: {

@@ -149,7 +149,7 @@ export const moderation = strings({
         detail: '대기 중인 제안이 철회돼요. 사유가 전달되고, 다시 신청할 수 있어요.',
       },
       suspend: {
-        action: '계정 정지',
+        action: '이용 정지',
         title: '계정을 정지할까요?',
         detail:
           '제안은 철회되고 요청은 마감되며, 로그인할 수 없게 돼요. 사유는 운영자만 볼 수 있어요.',

@@ -29,7 +29,8 @@ export const offers = strings({
     monthlyRent: 'Monthly rent',
     commission: 'Commission',
     commissionCap: 'At most {{cap}}%, before VAT.',
-    commissionLimit: 'At most {{cap}}%, before VAT. At this price the law allows {{limit}}.',
+    commissionLimit:
+      'Up to {{cap}}%, before VAT. Anything above the legal limit here, {{limit}}, counts as that limit.',
     monthlyFee: 'Monthly fee',
     contractMonths: 'Contract length',
     monthsUnit: 'months',
@@ -57,7 +58,7 @@ export const offers = strings({
     flat: {
       title: 'Proposed apartment',
       propose: 'Propose an apartment',
-      help: 'It is shown against what they asked for.',
+      help: 'They see how it compares with their request.',
       complex: 'Complex',
       area: 'Exclusive area',
       floor: 'Floor',
@@ -132,7 +133,7 @@ export const offers = strings({
     commission: '중개보수 요율',
     commissionCap: '최대 {{cap}}%, 부가세 별도예요.',
     commissionLimit:
-      '최대 {{cap}}%, 부가세 별도예요. 이 금액에서는 법적으로 {{limit}}까지 받을 수 있어요.',
+      '{{cap}}%까지 입력할 수 있지만, 법정 상한({{limit}})을 넘으면 상한으로 계산해요. 부가세는 별도예요.',
     monthlyFee: '월 요금',
     contractMonths: '약정 기간',
     monthsUnit: '개월',

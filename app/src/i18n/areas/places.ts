@@ -1,6 +1,6 @@
 import { strings } from '../strings';
 
-const CREDIT = '© OpenStreetMap contributors, © OpenMapTiles';
+const CREDIT = '© OpenStreetMap contributors, ©\u00a0OpenMapTiles';
 
 export const places = strings({
   en: {
@@ -28,7 +28,7 @@ export const places = strings({
     inView_zero: 'No requests here. Zoom out or ease the filters.',
     inView_one: '{{total}} request in this area',
     inView_other: '{{total}} requests in this area',
-    pinsFailed: 'Could not load the requests',
+    pinsFailed: 'Could not update the map',
     atThisSpot: 'Requests at this spot',
     spotEmptied: 'These requests have just ended.',
 
@@ -86,7 +86,7 @@ export const places = strings({
     requests: '요청 {{total}}개',
     inView_zero: '요청이 없어요. 지도나 필터를 넓혀 보세요.',
     inView_other: '이 지역 요청 {{total}}개',
-    pinsFailed: '요청을 불러오지 못했어요',
+    pinsFailed: '지도를 새로 고치지 못했어요',
     atThisSpot: '이 위치의 요청',
     spotEmptied: '이곳의 요청은 방금 마감됐어요.',
 

@@ -56,8 +56,8 @@ export const requests = strings({
     agentsOnly: 'Agents only',
     direct: 'Take direct offers',
     directHelp: {
-      apt_sell: 'Home seekers can see this and make an offer, as well as agents.',
-      apt_find: 'Owners can see this and offer their apartment, as well as agents.',
+      apt_sell: 'Home seekers, not just agents, can see this and make an offer.',
+      apt_find: 'Owners, not just agents, can see this and make an offer.',
     },
 
     model: 'Model',

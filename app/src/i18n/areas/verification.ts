@@ -22,7 +22,7 @@ export const verification = strings({
         detail: 'You can send offers, and they carry the verified mark.',
       },
       rejected: {
-        badge: 'Not verified',
+        badge: 'Licence rejected',
         title: 'Your application was rejected',
         detail: 'Put right what the moderator found, and apply again.',
         action: 'Apply again',
@@ -91,7 +91,7 @@ export const verification = strings({
         detail: '제안을 보낼 수 있고, 제안에 인증 표시가 붙어요.',
       },
       rejected: {
-        badge: '미인증',
+        badge: '서류 반려',
         title: '인증 신청이 반려됐어요',
         detail: '사유를 확인하고 다시 신청해 주세요.',
         action: '다시 신청하기',

@@ -49,7 +49,7 @@ export function ProveContact<Values extends FieldValues>(props: Props<Values>): 
         <Field form={form} name={codeName} errorWording={t('signUp.codeNeeded')}>
           <Button
             needsNetwork
-            look="secondary"
+            look="outlined"
             size="pill"
             label={t('signIn.sendCode')}
             onPress={askForCode}

@@ -74,7 +74,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
             )}
             {overlay === 'closing' && (
               <CloseRequestDialog
-                offerCount={request.offerCount}
+                request={request}
                 onConfirm={() => closeRequest(id)}
                 onClose={dismiss}
               />

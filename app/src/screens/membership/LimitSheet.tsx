@@ -80,7 +80,7 @@ export function LimitSheet({ onSlotFreed, onClose }: Props): ReactElement {
       <Button icon="crown" label={t('membership.seePlus')} onPress={seePlus} />
       {confirming && (
         <CloseRequestDialog
-          offerCount={confirming.offerCount}
+          request={confirming}
           onConfirm={() => closeRequest(confirming.id)}
           onClose={() => setConfirming(undefined)}
         />

@@ -48,7 +48,7 @@ export function ProfileScreen(): ReactElement {
             </>
           )}
         </Loaded>
-        <WaysOut />
+        {!query.isLoading && <WaysOut />}
       </Body>
     </Screen>
   );

@@ -76,7 +76,7 @@ function RepostInstead({ request }: { request: OwnRequest }): ReactElement {
       />
       {isClosing && (
         <CloseRequestDialog
-          offerCount={request.offerCount}
+          request={request}
           onConfirm={() => closeRequest(request.id).then(repost)}
           onClose={() => setIsClosing(false)}
         />

@@ -26,8 +26,7 @@ interface Props {
 export function TableCell({ request, row, cell, width, onExplain }: Props): ReactElement {
   const words = useWords();
   const { offer, fact, distanceKrw } = cell;
-  const isService = MOVING_SERVICES.some((service) => service === row.name);
-  const text = fact?.text ?? words.t(isService ? 'compare.notIncluded' : 'common.none');
+  const text = fact?.text ?? describeAbsence(row, words);
   const isAmount = fact?.amountKrw !== undefined;
   const isBest = distanceKrw === 0;
   const standing = describeStanding(request, cell, words);
@@ -84,6 +83,11 @@ export function TableCell({ request, row, cell, width, onExplain }: Props): Reac
       {content}
     </View>
   );
+}
+
+function describeAbsence({ name }: ComparisonRow, { t }: Words): string {
+  if (MOVING_SERVICES.some((service) => service === name)) return t('compare.notIncluded');
+  return t(name === 'visits' ? 'compare.notGiven' : 'common.none');
 }
 
 /** A word for the best value, or else the distance from it. */

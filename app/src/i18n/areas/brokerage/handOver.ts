@@ -17,8 +17,8 @@ export const handOver = strings({
     quote: {
       title: 'How the fee is worked out',
       total: 'Fee with VAT',
-      half: 'Half the legal maximum',
-      share: '{{sharePct}}% of the legal maximum',
+      half: 'Half the legal maximum, plus VAT',
+      share: '{{sharePct}}% of the legal maximum, plus VAT',
       maximum: 'Legal maximum ({{rate}}%)',
       ceiling: 'Legal maximum ({{rate}}%, capped)',
       discount: 'Naranhi discount',
@@ -44,8 +44,8 @@ export const handOver = strings({
     quote: {
       title: '중개보수 계산 내역',
       total: '중개보수 (부가세 포함)',
-      half: '법정 상한의 절반',
-      share: '법정 상한의 {{sharePct}}%',
+      half: '법정 상한의 절반 + 부가세',
+      share: '법정 상한의 {{sharePct}}% + 부가세',
       maximum: '법정 상한 ({{rate}}%)',
       ceiling: '법정 상한 ({{rate}}%, 한도액 적용)',
       discount: '나란히 할인',

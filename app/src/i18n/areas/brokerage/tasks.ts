@@ -33,7 +33,7 @@ export const tasks = strings({
       signing: { name: 'Contract signing', todo: 'arrange the signing' },
       balance_date: { name: 'Balance day', todo: 'prepare for the balance day' },
       closing: { name: 'Final check', todo: 'make the final check' },
-      viewing: { name: 'Viewing', todo: 'arrange a viewing' },
+      viewing: { name: 'Viewing', todo: 'arrange a visit' },
       registry_certificate: { name: 'Registry certificate', todo: 'check the registry' },
       building_register: { name: 'Building register', todo: 'check the building register' },
       land_permit: {
