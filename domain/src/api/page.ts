@@ -5,9 +5,11 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export const USUAL_PAGE_SIZE = 20;
+
 export const pageQuery = z.object({
   cursor: z.string().max(200).optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: z.coerce.number().int().min(1).max(100).default(USUAL_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 

@@ -1,5 +1,5 @@
 import { id } from '@naranhi/domain/api/endpoint';
-import type { Page, PageQuery } from '@naranhi/domain/api/page';
+import { type Page, type PageQuery, USUAL_PAGE_SIZE } from '@naranhi/domain/api/page';
 import { Refusal } from '@naranhi/domain/api/refusal';
 import { type Instant, instant } from '@naranhi/domain/common/time';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
@@ -42,13 +42,19 @@ export async function readPage<Row extends Position, Item>(
   };
 }
 
+// PostgreSQL takes a LIMIT parameter for a tenth of the table, and so plans a large table's
+// statement anew on every call. Only one size is spelt out, since each text is prepared and kept.
+function limitTo(limit: number): Sql {
+  return limit === USUAL_PAGE_SIZE + 1 ? raw(`LIMIT ${limit}`) : sql`LIMIT ${limit}`;
+}
+
 /** Ends a statement's WHERE clause with the slice's condition, order and limit. */
 export function newestFirst(tableName: string, { after, limit }: Slice): Sql {
   const table = raw(tableName);
   const follows = after
     ? sql`AND (${table}.created_at, ${table}.id) < (${after.createdAt}, ${after.id})`
     : empty;
-  return sql`${follows} ORDER BY ${table}.created_at DESC, ${table}.id DESC LIMIT ${limit}`;
+  return sql`${follows} ORDER BY ${table}.created_at DESC, ${table}.id DESC ${limitTo(limit)}`;
 }
 
 /** The same for a queue, where whoever has waited longest comes first. */
@@ -57,5 +63,5 @@ export function oldestFirst(tableName: string, { after, limit }: Slice): Sql {
   const follows = after
     ? sql`AND (${table}.created_at, ${table}.id) > (${after.createdAt}, ${after.id})`
     : empty;
-  return sql`${follows} ORDER BY ${table}.created_at, ${table}.id LIMIT ${limit}`;
+  return sql`${follows} ORDER BY ${table}.created_at, ${table}.id ${limitTo(limit)}`;
 }
