@@ -23,16 +23,18 @@ export async function withdrawOffer(core: Core, sender: User, id: string): Promi
 
 /** The sender must be locked, so that no new offer slips in behind. */
 export async function withdrawOffersOf(work: Work, senderId: string): Promise<void> {
-  for (const { id } of await work.offers.listLiveBy(senderId)) {
-    await withdrawIfLive(work, found(await work.offers.lock(id)));
-  }
+  const live = await work.offers.listLiveBy(senderId);
+  const locked = await Promise.all(live.map(({ id }) => work.offers.lock(id).then(found)));
+  await Promise.all(locked.map((each) => withdrawIfLive(work, each)));
 }
 
 export async function withdrawIfLive(work: Work, { offer, request }: LockedOffer): Promise<void> {
   if (offer.status !== 'sent') return;
   const { version, terms, ownerAlias } = request;
-  await work.offers.withdraw(offer.id, { version, terms, ownerAlias });
-  await work.requests.save({ ...request, offerCount: request.offerCount - 1 });
+  await Promise.all([
+    work.offers.withdraw(offer.id, { version, terms, ownerAlias }),
+    work.requests.save({ ...request, offerCount: request.offerCount - 1 }),
+  ]);
   work.notify(request.ownerId, {
     kind: 'offer_withdrawn',
     link: { to: 'request', id: request.id },
