@@ -143,7 +143,7 @@ describe('a request', () => {
     await openRequest();
 
     await tap('Close request');
-    await screen.findByText(/^Close “.+”\?$/);
+    await screen.findByText('Close “Galaxy S26 · 256 GB”?');
     await tap('Close request');
 
     expect(await screen.findByRole('button', { name: 'Repost' })).toBeEnabled();

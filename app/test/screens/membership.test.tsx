@@ -69,7 +69,7 @@ describe('the limit sheet', () => {
 
     await tap('Close Phone 1 · 256 GB');
 
-    expect(await screen.findByText(/^Close “.+”\?$/)).toBeOnTheScreen();
+    expect(await screen.findByText('Close “Phone 1 · 256 GB”?')).toBeOnTheScreen();
   });
 
   test('at 5 of 3, it stays open after one close and counts down', async () => {
